@@ -1,0 +1,100 @@
+-- Text, not enums: enum equality isn't leakproof, so it couldn't use an index under a policy.
+CREATE DOMAIN chat_source AS text COLLATE "C"
+  CHECK (VALUE IN ('chatgpt', 'claude', 'gemini', 'local'));
+
+CREATE TABLE imports (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  id uuid NOT NULL,
+  source chat_source NOT NULL,
+  file_name text NOT NULL,
+  status text NOT NULL CHECK (status IN ('parsing', 'uploading', 'done', 'failed')),
+  -- What became of the conversations that arrived.
+  new_count integer NOT NULL DEFAULT 0,
+  updated_count integer NOT NULL DEFAULT 0,
+  skipped_count bigint NOT NULL DEFAULT 0,
+  failed_count integer NOT NULL DEFAULT 0,
+  -- The device's own tally of the file.
+  read_count integer NOT NULL DEFAULT 0,
+  blank_count integer NOT NULL DEFAULT 0,
+  error text,
+  failures jsonb NOT NULL DEFAULT '[]',
+  api_key_id uuid,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (user_id, id),
+  UNIQUE (user_id, api_key_id),
+  FOREIGN KEY (user_id, api_key_id) REFERENCES api_keys ON DELETE CASCADE
+);
+CALL isolate_by_user('imports');
+
+-- Each batch's answer, to be given again if the batch is retried.
+CREATE TABLE import_batches (
+  user_id uuid NOT NULL,
+  import_id uuid NOT NULL,
+  id text COLLATE "C" NOT NULL,
+  result jsonb NOT NULL,
+  PRIMARY KEY (user_id, import_id, id),
+  FOREIGN KEY (user_id, import_id) REFERENCES imports ON DELETE CASCADE
+);
+CALL isolate_by_user('import_batches');
+
+CREATE TABLE conversations (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  created_at timestamptz NOT NULL,
+  updated_at timestamptz NOT NULL,
+  message_count integer NOT NULL,
+  text_bytes integer NOT NULL,
+  source chat_source NOT NULL,
+  model text COLLATE "C",
+  -- False where updated_at is only a default, which says nothing about how new the copy is.
+  is_updated_at_stated boolean NOT NULL,
+  import_id uuid NOT NULL,
+  api_key_id uuid,
+  external_id text COLLATE "C" NOT NULL,
+  title text NOT NULL,
+  -- Of the copy that last changed this conversation, before anything was merged into it.
+  content_hash text NOT NULL,
+  PRIMARY KEY (user_id, id),
+  UNIQUE (user_id, source, external_id),
+  FOREIGN KEY (user_id, import_id) REFERENCES imports ON DELETE CASCADE
+);
+CREATE INDEX conversations_by_import ON conversations (user_id, import_id);
+CALL isolate_by_user('conversations');
+
+CREATE TABLE messages (
+  user_id uuid NOT NULL,
+  conversation_id uuid NOT NULL,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  created_at timestamptz,
+  ordinal integer NOT NULL,
+  role text NOT NULL CHECK (role IN ('user', 'assistant', 'system', 'tool')),
+  kind text NOT NULL CHECK (kind IN ('text', 'reasoning', 'attachment')),
+  model text,
+  content text NOT NULL,
+  search_vector tsvector NOT NULL,
+  PRIMARY KEY (user_id, conversation_id, ordinal),
+  FOREIGN KEY (user_id, conversation_id) REFERENCES conversations ON DELETE CASCADE
+);
+CALL isolate_by_user('messages');
+
+-- When each Gemini prompt was sent: how one turn is found again under another conversation's id.
+CREATE TABLE gemini_prompt_times (
+  user_id uuid NOT NULL,
+  conversation_id uuid NOT NULL,
+  epoch_second bigint NOT NULL,
+  is_time_group boolean NOT NULL,
+  PRIMARY KEY (user_id, conversation_id, epoch_second),
+  FOREIGN KEY (user_id, conversation_id) REFERENCES conversations ON DELETE CASCADE
+);
+CREATE INDEX gemini_prompt_times_by_second ON gemini_prompt_times (user_id, epoch_second);
+CALL isolate_by_user('gemini_prompt_times');
+
+CREATE TABLE export_links (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  ticket_hash text NOT NULL UNIQUE,
+  expires_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, ticket_hash)
+);
+CALL isolate_by_user('export_links');
+CREATE POLICY presented_ticket ON export_links FOR SELECT
+  USING (ticket_hash = ANY (presented_hashes()));
