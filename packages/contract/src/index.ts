@@ -1,5 +1,6 @@
 export * from './account';
 export * from './api';
+export * from './archive-format';
 export * from './auth';
 export * from './conversation';
 export * from './errors';
@@ -7,6 +8,8 @@ export * from './imports';
 export * from './insights';
 export * from './keys';
 export * from './limits';
+export * from './push';
 export * from './search';
 export * from './server-address';
 export * from './source';
+export * from './transcript';
