@@ -2,7 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { ErrorText } from './notices';
 import { Text } from './text';
-import { makeStyles, RADIUS, useColors } from './theme';
+import { FONTS, makeStyles, RADIUS, useColors } from './theme';
 
 interface FieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -41,7 +41,7 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
     color: colors.text,
-    fontFamily: 'Inter',
+    fontFamily: FONTS.text,
     // Safari on a phone zooms the page in on any smaller field.
     fontSize: 16,
   },

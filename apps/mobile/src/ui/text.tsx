@@ -1,36 +1,36 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { useColors, type ColorName } from './theme';
+import { FONTS, useColors, type ColorName } from './theme';
 
 export const typography = StyleSheet.create({
   display: {
-    fontFamily: 'Inter',
+    fontFamily: FONTS.text,
     fontSize: 36,
     lineHeight: 44,
     fontWeight: '700',
     letterSpacing: -1,
   },
   title: {
-    fontFamily: 'Inter',
+    fontFamily: FONTS.text,
     fontSize: 28,
     lineHeight: 36,
     fontWeight: '700',
     letterSpacing: -0.6,
   },
   heading: {
-    fontFamily: 'Inter',
+    fontFamily: FONTS.text,
     fontSize: 21,
     lineHeight: 28,
     fontWeight: '600',
     letterSpacing: -0.2,
   },
-  strong: { fontFamily: 'Inter', fontSize: 15, lineHeight: 22, fontWeight: '600' },
-  body: { fontFamily: 'Inter', fontSize: 15, lineHeight: 22 },
-  detail: { fontFamily: 'Inter', fontSize: 13, lineHeight: 19 },
-  label: { fontFamily: 'Inter', fontSize: 13, lineHeight: 19, fontWeight: '600' },
-  caption: { fontFamily: 'Inter', fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  strong: { fontFamily: FONTS.text, fontSize: 15, lineHeight: 22, fontWeight: '600' },
+  body: { fontFamily: FONTS.text, fontSize: 15, lineHeight: 22 },
+  detail: { fontFamily: FONTS.text, fontSize: 13, lineHeight: 19 },
+  label: { fontFamily: FONTS.text, fontSize: 13, lineHeight: 19, fontWeight: '600' },
+  caption: { fontFamily: FONTS.text, fontSize: 12, lineHeight: 16, fontWeight: '600' },
   code: {
-    fontFamily: 'JetBrains Mono',
+    fontFamily: FONTS.code,
     fontSize: 13,
     lineHeight: 20,
     fontVariant: ['no-contextual'],

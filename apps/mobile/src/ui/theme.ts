@@ -1,6 +1,6 @@
 import type { Source } from '@aforesaid/contract';
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 export interface Colors extends Record<Source, string> {
   primary: string;
@@ -56,6 +56,15 @@ const PALETTES: Record<Scheme, Colors> = {
     gemini: '#8FAAFF',
     local: '#CBA0F5',
   },
+};
+
+/** Phones fall back by themselves for scripts that a face lacks; a browser has to be told. */
+export const FONTS = {
+  text: Platform.select({ web: 'Inter, system-ui, sans-serif', default: 'Inter' }),
+  code: Platform.select({
+    web: "'JetBrains Mono', ui-monospace, monospace",
+    default: 'JetBrains Mono',
+  }),
 };
 
 /** Distance of content from the screen's edge. */
