@@ -11,6 +11,8 @@ export interface ExportPart {
   source: Source;
   /** Exactly how many outcomes `read` yields. */
   total: number;
+  /** What the user should know although the import can go ahead, such as a missing piece. */
+  warning?: string;
   read(): AsyncIterable<ReadOutcome>;
 }
 

@@ -1,0 +1,2 @@
+export { blobFile } from './blob-file';
+export type { SlicedBytes } from './sliced-bytes';

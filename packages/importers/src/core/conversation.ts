@@ -1,0 +1,71 @@
+import { LIMITS, type MessageInput } from '@aforesaid/contract';
+import type { ReadOutcome } from '../export-plan';
+import { contentId } from './content-id';
+import { oneLine, trimBlock } from './markdown';
+
+const TITLE_CHARACTERS = 80;
+
+/** What an adapter found. Anything may be blank or absent; times come from `toIsoTime`. */
+export interface ConversationDraft {
+  externalId?: string;
+  title?: string;
+  /** Used when no message names a model. */
+  fallbackModel?: string;
+  createdAt?: string;
+  updatedAt?: string;
+  messages: MessageInput[];
+}
+
+/** PostgreSQL's text holds neither NUL nor half a surrogate pair. */
+function storable(text: string): string {
+  return text.replaceAll('\0', '').toWellFormed();
+}
+
+function modelName(model: string | null | undefined): string | undefined {
+  return (model && storable(model.slice(0, LIMITS.modelCharacters)).trim()) || undefined;
+}
+
+function tidyMessage({ role, kind, content, model, createdAt }: MessageInput): MessageInput {
+  return {
+    role,
+    kind: kind === 'text' ? undefined : kind,
+    content: trimBlock(storable(content)),
+    model: modelName(model),
+    createdAt: createdAt ?? undefined,
+  };
+}
+
+function titleFromPrompt(messages: MessageInput[]): string {
+  const prompt = messages.find(({ role, kind }) => role === 'user' && !kind) ?? messages[0];
+  const start = (prompt?.content ?? '').trimStart().slice(0, TITLE_CHARACTERS * 4);
+  const characters = Array.from(oneLine(storable(start)));
+  if (characters.length <= TITLE_CHARACTERS) return characters.join('');
+  const shortened = characters.slice(0, TITLE_CHARACTERS - 1).join('');
+  return `${shortened.replace(/ \S{0,20}$/, '')}…`;
+}
+
+function externalIdOf(ownId: string, messages: MessageInput[]): string {
+  if (ownId.length > LIMITS.externalIdCharacters) return `hash:${contentId([ownId])}`;
+  return ownId || `hash:${contentId(messages.flatMap(({ role, content }) => [role, content]))}`;
+}
+
+/** Drops blank messages and fills in what the export left out. No time is ever made up. */
+export function finishConversation(draft: ConversationDraft): ReadOutcome {
+  const messages = draft.messages.map(tidyMessage).filter(message => message.content !== '');
+  if (messages.every(message => message.role === 'system')) return { type: 'blank' };
+
+  const isDated = draft.createdAt !== undefined && draft.updatedAt !== undefined;
+  const times = isDated ? [] : messages.flatMap(message => message.createdAt ?? []).sort();
+  const model = messages.findLast(message => message.model)?.model;
+  return {
+    type: 'conversation',
+    conversation: {
+      externalId: externalIdOf(storable(draft.externalId ?? '').trim(), messages),
+      title: oneLine(storable(draft.title ?? '')) || titleFromPrompt(messages),
+      model: model ?? modelName(draft.fallbackModel) ?? null,
+      createdAt: draft.createdAt ?? times[0] ?? draft.updatedAt,
+      updatedAt: draft.updatedAt ?? times.at(-1),
+      messages,
+    },
+  };
+}

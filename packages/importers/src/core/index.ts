@@ -1,0 +1,15 @@
+export * from './branch';
+export * from './content-id';
+export * from './conversation';
+export * from './damage';
+export * from './fields';
+export * from './files';
+export type * from './importer';
+export type { JsonElement } from './json-element';
+export * from './json-splitter';
+export * from './limits';
+export * from './markdown';
+export * from './pace';
+export * from './plan-records';
+export * from './records';
+export * from './times';

@@ -1,0 +1,32 @@
+import { LIMITS, megabytes } from '@aforesaid/contract';
+import type { ExportFile } from '../export-file';
+import { ExportRefusal } from '../export-plan';
+
+const GB = 1024 ** 3;
+const TOO_LARGE = 'This export is too large';
+
+const withCommas = (count: number): string => count.toLocaleString('en-US');
+
+export function checkSize(files: ExportFile[]): void {
+  const stored = files.reduce((sum, file) => sum + file.storedSize, 0);
+  if (stored > LIMITS.importStoredBytes) {
+    throw new ExportRefusal(
+      `${TOO_LARGE}: the limit is ${megabytes(LIMITS.importStoredBytes)} of conversation data`,
+      "A zip's conversations count at their compressed size, and its pictures and audio don't count."
+    );
+  }
+  const unpacked = files.reduce((sum, file) => sum + file.size, 0);
+  if (unpacked > LIMITS.importUnpackedBytes) {
+    throw new ExportRefusal(
+      `${TOO_LARGE}: the limit is ${LIMITS.importUnpackedBytes / GB} GB of unpacked conversation data`
+    );
+  }
+}
+
+export function checkCount(conversations: number): void {
+  if (conversations > LIMITS.importConversations) {
+    throw new ExportRefusal(
+      `${TOO_LARGE}: the limit is ${withCommas(LIMITS.importConversations)} conversations`
+    );
+  }
+}

@@ -1,0 +1,59 @@
+import type { ExportFile } from '../export-file';
+import { ExportRefusal } from '../export-plan';
+import { CUT_SHORT, DAMAGED, DamagedExport } from './damage';
+import { readStart } from './files';
+import type { OpenedExport } from './importer';
+import { paced, type Pace } from './pace';
+
+const ZIP_SIGNATURES = ['PK\x03\x04', 'PK\x05\x06'];
+const MAC_METADATA = /(^|\/)(__MACOSX\/|\._)/;
+const UNREADABLE =
+  "The file couldn't be read. It may be damaged or locked with a password, " +
+  'or this device may be out of space.';
+
+function asDamage(cause: unknown, advice: string): Error {
+  return cause instanceof ExportRefusal || cause instanceof DamagedExport
+    ? cause
+    : new DamagedExport(advice, { cause });
+}
+
+/** The limits are checked against the sizes that a zip claims, so an entry is held to its claim. */
+async function* readWithinSize(file: ExportFile): AsyncGenerator<string> {
+  let length = 0;
+  try {
+    for await (const piece of file.readText()) {
+      length += piece.length;
+      if (length > file.size) throw new DamagedExport(DAMAGED);
+      yield piece;
+    }
+  } catch (cause) {
+    throw asDamage(cause, UNREADABLE);
+  }
+}
+
+async function listEntries(zip: ExportFile, pace: Pace): Promise<ExportFile[]> {
+  const entries = await zip.listZip().catch((cause: unknown) => {
+    throw asDamage(cause, CUT_SHORT);
+  });
+  await pace();
+  return entries.map(entry => guarded(entry, pace)).filter(({ path }) => !MAC_METADATA.test(path));
+}
+
+/** The file as adapters get it, so that none has to mind pacing, cancelling or a platform's errors. */
+function guarded(file: ExportFile, pace: Pace): ExportFile {
+  let entries: Promise<ExportFile[]> | undefined;
+  return {
+    path: file.path.replaceAll('\\', '/'),
+    size: file.size,
+    storedSize: file.storedSize,
+    readText: () => paced(readWithinSize(file), pace),
+    listZip: () => (entries ??= listEntries(file, pace)),
+  };
+}
+
+/** A zip is known by its first bytes: browsers save exports as `.dms` and `.dat` too. */
+export async function openExport(picked: ExportFile, pace: Pace): Promise<OpenedExport> {
+  const file = guarded(picked, pace);
+  const isZip = ZIP_SIGNATURES.includes(await readStart(file, 4));
+  return { isZip, files: isZip ? await file.listZip() : [file] };
+}

@@ -1,0 +1,60 @@
+import type { ExportFile } from '../export-file';
+import type { ReadOutcome } from '../export-plan';
+import { DAMAGED, DamagedExport } from './damage';
+import { asFields, firstText, isFields, type Fields } from './fields';
+import { readStart } from './files';
+import type { JsonElement } from './json-element';
+import { splitJson } from './json-splitter';
+import { oneLine } from './markdown';
+
+const RECORDS_SAMPLED = 50;
+const FAILURE_TITLE_CHARACTERS = 120;
+
+export type Failure = Extract<ReadOutcome, { type: 'failed' }>;
+
+/** Turns one record into an outcome. Undefined means that it isn't of the expected shape. */
+export type ConvertRecord = (record: Fields) => ReadOutcome | undefined;
+
+export function failure(title: string, reason: string): Failure {
+  const shortTitle = oneLine(title.slice(0, FAILURE_TITLE_CHARACTERS)).toWellFormed();
+  return { type: 'failed', title: shortTitle || 'Untitled', reason };
+}
+
+/**
+ * Whether one of the file's first records passes `test`; false too for a file that isn't JSON.
+ * Rejects with `DamagedExport` for JSON that is too broken to tell.
+ */
+export async function holdsRecords(
+  file: ExportFile,
+  test: (record: Fields) => boolean
+): Promise<boolean> {
+  if (!/^\s*([[{]|$)/.test(await readStart(file, 64))) return false;
+  const faults: string[] = [];
+  let sampled = 0;
+  for await (const element of splitJson(file.readText())) {
+    const record = element.parse();
+    if (isFields(record) && test(record)) return true;
+    if (record === undefined) faults.push(element.fault ?? DAMAGED);
+    if (++sampled === RECORDS_SAMPLED) break;
+  }
+  if (sampled > 0 && faults.length === sampled) throw new DamagedExport(faults[0]);
+  return false;
+}
+
+function convertOrExplain(record: unknown, convert: ConvertRecord): ReadOutcome | string {
+  if (record === undefined) return 'Its part of the file is damaged.';
+  try {
+    return (isFields(record) && convert(record)) || "It isn't a conversation in any known form.";
+  } catch {
+    return "It couldn't be read.";
+  }
+}
+
+/** Never throws: one broken record is one failed conversation. */
+export function readRecord(element: JsonElement, convert: ConvertRecord): ReadOutcome {
+  const record = element.parse();
+  const outcome = element.fault ?? convertOrExplain(record, convert);
+  if (typeof outcome !== 'string') return outcome;
+  const { title, name } = asFields(record);
+  return failure(firstText(title, name, element.guessTitle()), outcome);
+}

@@ -1,0 +1,37 @@
+const ISO_TIME =
+  /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?)?$/i;
+const EPOCH_NUMBER = /^\d{9,19}(\.\d+)?$/;
+
+/** As seconds this is the year 5138; as milliseconds, 1973. */
+const FIRST_MILLISECONDS = 1e11;
+const LAST_MILLISECONDS = FIRST_MILLISECONDS * 1000;
+
+function fromEpoch(epoch: number): number {
+  if (!Number.isFinite(epoch)) return NaN;
+  let millis = epoch < FIRST_MILLISECONDS ? epoch * 1000 : epoch;
+  while (millis >= LAST_MILLISECONDS) millis /= 1000;
+  return Math.round(millis);
+}
+
+/** Engines agree only on the one exact form, and read a time with no zone as the device's. */
+function fromText(text: string): number {
+  if (EPOCH_NUMBER.test(text)) return fromEpoch(Number(text));
+  const match = ISO_TIME.exec(text);
+  if (!match) return NaN;
+  const [, day, minute = '00:00', second = '00', fraction = '', zoneHours, zoneMinutes] = match;
+  const zone = zoneHours ? `${zoneHours}:${zoneMinutes ?? '00'}` : 'Z';
+  return Date.parse(`${day}T${minute}:${second}.${fraction.padEnd(3, '0').slice(0, 3)}${zone}`);
+}
+
+/** Reads ISO 8601 (UTC unless it says otherwise) and epoch seconds down to nanoseconds. */
+export function toMillis(value: unknown): number | undefined {
+  if (typeof value !== 'number' && typeof value !== 'string') return undefined;
+  const millis = typeof value === 'number' ? fromEpoch(value) : fromText(value.trim());
+  return millis > 0 && millis < LAST_MILLISECONDS ? millis : undefined;
+}
+
+/** What `toMillis` reads, in one form whose text order is time order. */
+export function toIsoTime(value: unknown): string | undefined {
+  const millis = toMillis(value);
+  return millis === undefined ? undefined : new Date(millis).toISOString();
+}
