@@ -1,0 +1,45 @@
+// Every repetition is bounded or ends at the character that starts it, so no input is quadratic.
+const FENCE = /^(?:```|~~~)[`~]{0,9}[\w+#. -]{0,40}$/;
+const RULE = /^[-=*_|: ]{3,}$/;
+const BLOCK_MARKERS = /^(?:> ?|#{1,6} |[-*+] (?:\[[ xX]\] )?){1,8}/;
+const INLINE_CODE = /`{1,2}([^`]+)`{1,2}/;
+const LINK = /!?\[([^[\]]*)\]\((?:[^()]|\([^()]{0,200}\)){0,2000}\)/g;
+const EMPHASIS = /(?<![\w*\\])(\*{1,3}|~~)(?![\s*])([^*~]*[^\s*~\\])\1(?![a-z\d*])/gi;
+const UNDERSCORED = /(?<!\S)_([^\s_][^_]*)_(?!\w)/g;
+const ESCAPED = /\\([*_#|~$])/g;
+
+/** Markdown as one line of readable text. Code keeps its punctuation. */
+export function toPlainText(markdown: string): string {
+  let inCode = false;
+  const lines = markdown.split('\n').map(untrimmed => {
+    const line = untrimmed.trim();
+    if (!FENCE.test(line)) return inCode ? line : plainLine(line);
+    inCode = !inCode;
+    return '';
+  });
+  return toOneLine(lines.join(' '));
+}
+
+export function toOneLine(text: string): string {
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+}
+
+function plainLine(line: string): string {
+  if (RULE.test(line)) return '';
+  const isTableRow = line.startsWith('|') && line.endsWith('|');
+  const body = isTableRow ? line.slice(1, -1).replaceAll('|', ' · ') : line;
+  return body
+    .replace(BLOCK_MARKERS, '')
+    .replace(/\*\*(`[^`]+`)\*\*/g, '$1')
+    .split(INLINE_CODE)
+    .map((piece, index) => (index % 2 === 1 ? piece : plainSpan(piece)))
+    .join('');
+}
+
+function plainSpan(span: string): string {
+  return span
+    .replace(LINK, '$1')
+    .replace(EMPHASIS, '$2')
+    .replace(UNDERSCORED, '$1')
+    .replace(ESCAPED, '$1');
+}
