@@ -1,0 +1,30 @@
+import { accountRoutes } from './account/routes';
+import { authRoutes } from './auth/routes';
+import { handleError } from './http/error-handler';
+import { notFound } from './http/errors';
+import { logRequests } from './http/request-log';
+import { createRouter, type Router } from './http/router';
+import { noStoreByDefault, securityHeaders } from './http/security-headers';
+import { serviceRoutes } from './http/service-routes';
+import { siteRoutes, type SiteFiles } from './http/site';
+import { keyRoutes } from './keys/routes';
+import type { Services } from './services';
+
+const FEATURES = [authRoutes, keyRoutes, accountRoutes];
+
+export function createApp(services: Services, site: SiteFiles = {}): Router {
+  const app = createRouter();
+  app.use(logRequests(services.log), securityHeaders(services.config.publicUrl), noStoreByDefault);
+  app.use((c, next) => {
+    c.set('services', services);
+    return next();
+  });
+
+  for (const routes of FEATURES) app.route('/', routes(services));
+  app.route('/', serviceRoutes(services, app));
+  app.route('/', siteRoutes(site));
+
+  app.notFound(c => handleError(notFound('route'), c));
+  app.onError(handleError);
+  return app;
+}

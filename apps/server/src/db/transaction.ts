@@ -1,0 +1,60 @@
+import pg from 'pg';
+import { timedOut, unauthorized, unavailable } from '../http/errors';
+
+/** Queries are pipelined: those started together, as with `Promise.all`, share a round trip. */
+export type Transaction = Pick<pg.ClientBase, 'query'>;
+export type Work<T> = (tx: Transaction) => Promise<T>;
+
+const ACCOUNT_GONE = 'AF401';
+const STATEMENT_TIMEOUT = '57014';
+/** Lost connections, deadlocks, a full disk, a shutdown: the same request may well work later. */
+const PASSING_TROUBLE = /^(08|40|53|57)/;
+
+function explain(error: unknown): unknown {
+  if (!(error instanceof pg.DatabaseError)) return error;
+  if (error.code === ACCOUNT_GONE) return unauthorized();
+  if (error.code === STATEMENT_TIMEOUT) return timedOut();
+  return PASSING_TROUBLE.test(error.code ?? '') ? unavailable(error) : error;
+}
+
+// A lost connection also rejects its queries. Without a listener it would end the process.
+const ignoreError = (): void => {};
+
+async function commit<T>(client: pg.PoolClient, opening: string, work: Work<T>): Promise<T> {
+  // The work's first query follows the opening down the wire without waiting for its reply. If the
+  // opening fails, the transaction is aborted and PostgreSQL refuses whatever follows.
+  const [opened, worked] = await Promise.allSettled([
+    client.query(opening),
+    Promise.resolve(client).then(work),
+  ]);
+  if (opened.status === 'rejected') throw opened.reason;
+  if (worked.status === 'rejected') throw worked.reason;
+
+  const { command } = await client.query('COMMIT');
+  if (command !== 'COMMIT') throw new Error('A failed query was ignored inside a transaction.');
+  return worked.value;
+}
+
+/** Runs `opening`, which starts with BEGIN, and then the work, as one transaction. */
+export async function runTransaction<T>(pool: pg.Pool, opening: string, work: Work<T>): Promise<T> {
+  const client = await pool.connect().catch((error: unknown) => {
+    throw unavailable(error);
+  });
+  client.on('error', ignoreError);
+  let isBroken = false;
+  try {
+    return await commit(client, opening, work);
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => (isBroken = true));
+    throw isBroken ? unavailable(error) : explain(error);
+  } finally {
+    client.release(isBroken);
+    client.off('error', ignoreError);
+  }
+}
+
+/** The row of a query that always returns one. */
+export function onlyRow<Row extends pg.QueryResultRow>({ rows: [row] }: pg.QueryResult<Row>): Row {
+  if (!row) throw new Error('The query returned no row.');
+  return row;
+}
