@@ -1,0 +1,74 @@
+import {
+  lazy,
+  Suspense,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import type { SearchStackScreenProps } from '../../navigation/routes';
+import { COLUMN_WIDTH, GUTTER, ScreenTitle, useRefresh } from '../../ui';
+import { FilterChips } from './filters/filter-chips';
+import { useSavedFilters } from './filters/use-saved-filters';
+import { QueryField } from './query-field';
+import { ResultList } from './result-list';
+import { useSearchKeys } from './use-search-keys';
+import { useSearchResults } from './use-search-results';
+import { useSearchRoute } from './use-search-route';
+
+const FiltersSheet = lazy(async () => ({
+  default: (await import('./filters/filters-sheet')).FiltersSheet,
+}));
+
+export function SearchScreen(props: SearchStackScreenProps<'Search'>): ReactElement {
+  const route = useSearchRoute(props);
+  const { q = '', ...filters } = route.params;
+  const search = useSearchResults(route.params, useSavedFilters(route));
+  const refresh = useRefresh(search.rerun);
+  const inputRef = useRef<TextInput>(null);
+  const results = search.found?.results ?? [];
+  const focus = useSearchKeys({ inputRef, results, openId: route.openId });
+  const [isFiltering, setIsFiltering] = useState(false);
+
+  // Pushes and running imports add conversations while another tab is in front.
+  const tab = props.navigation.getParent();
+  const onReturn = useEffectEvent(search.update);
+  useEffect(() => tab?.addListener('focus', () => onReturn()), [tab]);
+
+  function openFilters(): void {
+    Keyboard.dismiss();
+    setIsFiltering(true);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.header}>
+        <ScreenTitle title="Search">{refresh.button}</ScreenTitle>
+        <QueryField
+          query={q}
+          isSearching={search.isSearching}
+          onSearch={query => route.change({ q: query || undefined })}
+          inputRef={inputRef}
+        />
+        <FilterChips filters={filters} onOpen={openFilters} onChange={route.change} />
+      </View>
+      <ResultList route={route} search={search} focus={focus} refreshControl={refresh.control} />
+      {isFiltering && (
+        <Suspense>
+          <FiltersSheet
+            filters={filters}
+            onChange={route.change}
+            onClose={() => setIsFiltering(false)}
+          />
+        </Suspense>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  header: { paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 4, gap: 8 },
+});

@@ -1,0 +1,51 @@
+import type { SearchResult } from '@aforesaid/contract';
+import { CommonActions, useNavigationState } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import type {
+  ConversationParams,
+  SearchParams,
+  SearchStackScreenProps,
+} from '../../navigation/routes';
+import { searchParamsSchema } from './search-params';
+
+export interface SearchRoute {
+  params: SearchParams;
+  /** The conversation that is open above or beside the results. */
+  openId: string | undefined;
+  change(changes: SearchParams): void;
+  /** `query` is what the result answers, which offline may not be what is typed. */
+  open(result: SearchResult, query: string): void;
+}
+
+/** The search lives in the route, and so in the address, where reload and Back find it. */
+export function useSearchRoute({
+  navigation,
+  route,
+}: SearchStackScreenProps<'Search'>): SearchRoute {
+  const params = useMemo(() => searchParamsSchema.parse(route.params ?? {}), [route.params]);
+  const conversation = useNavigationState(state =>
+    state.routes.findLast(({ name }) => name === 'Conversation')
+  );
+
+  function change(changes: SearchParams): void {
+    navigation.setParams(changes);
+    if (!conversation) return;
+    // Side by side, the address is the conversation's. Its old match means nothing to a new query.
+    const carried = 'q' in changes ? { ...changes, at: undefined } : changes;
+    navigation.dispatch({ ...CommonActions.setParams(carried), source: conversation.key });
+  }
+
+  const open = useCallback(
+    ({ conversationId, ordinal }: SearchResult, query: string) =>
+      navigation.navigate('Conversation', {
+        ...params,
+        q: query || undefined,
+        id: conversationId,
+        at: ordinal ?? undefined,
+      }),
+    [navigation, params]
+  );
+
+  const openId = (conversation?.params as ConversationParams | undefined)?.id;
+  return { params, openId, change, open };
+}
