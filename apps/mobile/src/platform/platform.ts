@@ -59,6 +59,8 @@ export interface Desktop {
   DropTarget: ComponentType<DropTargetProps>;
   /** The listener returns true if it used the key. */
   onKeyPress(listener: (press: KeyPress) => boolean): Unsubscribe;
+  /** Puts the address bar and the tab's title back to the app's front door. */
+  resetAddress(): void;
 }
 
 /** Everything the screens need from the device. Each entry point hands in its own. */

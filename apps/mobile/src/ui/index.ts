@@ -6,6 +6,7 @@ export * from './code-frame';
 export * from './dialog';
 export * from './field';
 export * from './icon';
+export * from './lazy-part';
 export * from './logo';
 export * from './notices';
 export * from './progress-bar';
