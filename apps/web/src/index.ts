@@ -1,0 +1,2 @@
+export { browserPlatform } from './platform/browser-platform';
+export { renderApp } from './render-app';
