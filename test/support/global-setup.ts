@@ -1,0 +1,5 @@
+import { shareBuildFolder } from './web-build';
+
+export default function setup() {
+  shareBuildFolder();
+}
