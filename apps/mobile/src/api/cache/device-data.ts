@@ -23,7 +23,7 @@ export interface DeviceData {
 const ROOT = 'user/';
 const folderOf = (userId: string): string => `${ROOT}${userId}/`;
 
-export function createDeviceData(storage: KeyValueStore, locks: Locks): DeviceData {
+export function createDeviceData(storage: KeyValueStore, locks: Pick<Locks, 'hold'>): DeviceData {
   let ownerId: string | null = null;
 
   const exclusively = (work: () => Promise<void>): Promise<void> =>

@@ -1,4 +1,4 @@
-import { userSchema, type Tokens } from '@aforesaid/contract';
+import { userSchema } from '@aforesaid/contract';
 import { z } from 'zod';
 import type { KeyValueStore } from '../../platform/platform';
 import { parseJson } from '../parse-json';
@@ -34,11 +34,11 @@ export interface Proof {
 export interface Credentials {
   delivery: 'body' | 'cookie';
   readRecord(): Promise<SessionRecord | null>;
+  writeRecord(record: SessionRecord | null): Promise<void>;
   /** Null if this device holds no token from that server. */
   proofFor(server: string): Promise<Proof | null>;
-  save(server: string, tokens: Tokens): Promise<void>;
-  markSignedOut(server: string): Promise<void>;
-  clear(): Promise<void>;
+  keepToken(server: string, proof: Proof): Promise<void>;
+  dropToken(): Promise<void>;
 }
 
 export function createCredentials(
@@ -46,13 +46,14 @@ export function createCredentials(
   refreshTokens: RefreshTokenStore | 'cookie'
 ): Credentials {
   const keychain = refreshTokens === 'cookie' ? null : refreshTokens;
-  const writeRecord = (record: SessionRecord): Promise<void> =>
-    storage.set(RECORD_KEY, JSON.stringify(record));
 
   return {
     delivery: keychain ? 'body' : 'cookie',
 
     readRecord: async () => parseJson(await storage.get(RECORD_KEY), recordSchema),
+
+    writeRecord: record =>
+      record ? storage.set(RECORD_KEY, JSON.stringify(record)) : storage.remove([RECORD_KEY]),
 
     async proofFor(server) {
       if (!keychain) return {};
@@ -60,17 +61,10 @@ export function createCredentials(
       return issued?.server === server ? { refreshToken: issued.token } : null;
     },
 
-    async save(server, { refreshToken, user }) {
+    async keepToken(server, { refreshToken }) {
       if (refreshToken) await keychain?.write({ server, token: refreshToken });
-      await writeRecord({ server, user });
     },
 
-    async markSignedOut(server) {
-      await Promise.all([writeRecord({ server, user: null }), keychain?.clear()]);
-    },
-
-    async clear() {
-      await Promise.all([storage.remove([RECORD_KEY]), keychain?.clear()]);
-    },
+    dropToken: async () => keychain?.clear(),
   };
 }

@@ -14,7 +14,7 @@ export interface TabChannel {
 export interface HttpOptions {
   server: ServerAddress;
   storage: KeyValueStore;
-  locks: Locks;
+  locks: Pick<Locks, 'hold'>;
   refreshTokens: RefreshTokenStore | 'cookie';
   otherTabs?: TabChannel;
 }
@@ -106,8 +106,10 @@ export function createHttpSession(options: HttpOptions): HttpSession {
     async signOut() {
       const address = current?.server ?? server.get();
       current = null;
-      await exchange.signOut(address);
+      // Recorded first, so that it holds even if the app closes while waiting for the server.
+      await credentials.writeRecord({ server: address, user: null });
       otherTabs?.announce();
+      await exchange.finishSignOut(address);
     },
 
     onUserChange(listener) {

@@ -1,10 +1,10 @@
 import { tokensSchema, type Tokens, type User } from '@aforesaid/contract';
 import type { Locks } from '../../platform/platform';
 import { hasStatus } from '../has-status';
-import type { Credentials, Proof } from './credentials';
+import type { Credentials } from './credentials';
 import { noReply, send } from './send';
 
-const SIGN_OUT_TIMEOUT_MS = 5_000;
+const SIGN_OUT_TIMEOUT_MS = 3_000;
 
 /**
  * Every call that makes, spends or ends the refresh token. They run one at a time across all tabs,
@@ -14,12 +14,14 @@ export interface TokenExchange {
   signIn(server: string, email: string, code: string): Promise<Tokens>;
   /** Null if that user's session on this device is over. */
   refresh(server: string, user: User): Promise<Tokens | null>;
-  signOut(server: string): Promise<void>;
-  /** Only the server can remove its cookie, so a sign-out made offline has to be sent later. */
+  /** Tells the server of a recorded sign-out. Only the server can remove its cookie. */
   finishSignOut(server: string): Promise<void>;
 }
 
-export function createTokenExchange(credentials: Credentials, locks: Locks): TokenExchange {
+export function createTokenExchange(
+  credentials: Credentials,
+  locks: Pick<Locks, 'hold'>
+): TokenExchange {
   const exclusively = <T>(work: () => Promise<T>): Promise<T> => locks.hold('session', work);
 
   const requestTokens = (server: string, path: string, body: object): Promise<Tokens> =>
@@ -36,14 +38,13 @@ export function createTokenExchange(credentials: Credentials, locks: Locks): Tok
     }
   }
 
-  async function revoke(server: string, body: Proof | null): Promise<void> {
+  async function revoke(server: string): Promise<void> {
+    const record = await credentials.readRecord();
+    if (record?.server !== server || record.user) return;
+    const body = await credentials.proofFor(server).finally(credentials.dropToken);
     const call = { path: '/auth/sign-out', body, reply: noReply, timeoutMs: SIGN_OUT_TIMEOUT_MS };
-    try {
-      if (body) await send(server, { method: 'POST', ...call });
-      await credentials.clear();
-    } catch {
-      // The record still says signed out, and finishSignOut tries again.
-    }
+    if (body) await send(server, { method: 'POST', ...call });
+    await credentials.writeRecord(null);
   }
 
   return {
@@ -51,7 +52,8 @@ export function createTokenExchange(credentials: Credentials, locks: Locks): Tok
       exclusively(async () => {
         const { delivery } = credentials;
         const tokens = await requestTokens(server, '/auth/verify', { email, code, delivery });
-        await credentials.save(server, tokens);
+        await credentials.keepToken(server, tokens);
+        await credentials.writeRecord({ server, user: tokens.user });
         return tokens;
       }),
 
@@ -62,25 +64,14 @@ export function createTokenExchange(credentials: Credentials, locks: Locks): Tok
 
         const tokens = await rotate(server);
         if (tokens?.user.id !== user.id) {
-          await credentials.clear();
+          await Promise.all([credentials.writeRecord(null), credentials.dropToken()]);
           return null;
         }
-        await credentials.save(server, tokens);
+        await credentials.keepToken(server, tokens);
         return tokens;
       }),
 
-    signOut: server =>
-      exclusively(async () => {
-        const proof = await credentials.proofFor(server).catch(() => null);
-        await credentials.markSignedOut(server);
-        await revoke(server, proof);
-      }),
-
-    finishSignOut: server =>
-      exclusively(async () => {
-        const record = await credentials.readRecord();
-        if (record?.server !== server || record.user) return;
-        await revoke(server, await credentials.proofFor(server));
-      }),
+    // After a failure the record still says signed out, so the next call tries again.
+    finishSignOut: server => exclusively(() => revoke(server)).catch(() => undefined),
   };
 }
