@@ -20,7 +20,8 @@ export interface ThrowawayDatabase {
 }
 
 const serverUrl = (): string => process.env.DATABASE_URL?.trim() || LOCAL_SERVER;
-const codeOf = (error: unknown): string | undefined => (error as NodeJS.ErrnoException).code;
+const causeOf = (error: unknown) => ((error as Error).cause ?? error) as NodeJS.ErrnoException;
+const codeOf = (error: unknown): string | undefined => causeOf(error).code;
 
 /** The address of another database on the same server. `URL` refuses some that psql accepts. */
 function urlOf(database: string, role?: string): string {
@@ -54,7 +55,7 @@ async function administer(sql: string): Promise<void> {
     });
   } catch (error) {
     if (codeOf(error) === ALREADY_EXISTS) return;
-    const reason = (error as Error).message || codeOf(error);
+    const reason = causeOf(error).message || codeOf(error);
     throw new SetupError(
       `Can't use PostgreSQL (${reason}). Run this, then try again:\n\n  ${remedyFor(error)}\n`
     );

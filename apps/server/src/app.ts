@@ -1,5 +1,6 @@
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
+import { conversationRoutes } from './conversations/routes';
 import { handleError } from './http/error-handler';
 import { notFound } from './http/errors';
 import { logRequests } from './http/request-log';
@@ -7,10 +8,21 @@ import { createRouter, type Router } from './http/router';
 import { noStoreByDefault, securityHeaders } from './http/security-headers';
 import { serviceRoutes } from './http/service-routes';
 import { siteRoutes, type SiteFiles } from './http/site';
+import { importRoutes } from './imports/routes';
+import { insightRoutes } from './insights/routes';
 import { keyRoutes } from './keys/routes';
+import { pushRoutes } from './push/routes';
 import type { Services } from './services';
 
-const FEATURES = [authRoutes, keyRoutes, accountRoutes];
+const FEATURES = [
+  authRoutes,
+  conversationRoutes,
+  importRoutes,
+  insightRoutes,
+  keyRoutes,
+  pushRoutes,
+  accountRoutes,
+];
 
 export function createApp(services: Services, site: SiteFiles = {}): Router {
   const app = createRouter();

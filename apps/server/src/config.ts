@@ -94,7 +94,9 @@ function parseSettings<T>(schema: z.ZodType<T>, env: Environment): T {
     const isMissing = !given[name] && code === 'invalid_type';
     return `  ${name}: ${isMissing ? 'Required.' : message}`;
   });
-  throw new SetupError(['Check these settings (see .env.example):', ...problems].join('\n'));
+  throw new SetupError(
+    ['Check these settings (see .env.example):', ...new Set(problems)].join('\n')
+  );
 }
 
 /** The settings of a server that is handed its mailer. Throws an error naming every bad one. */

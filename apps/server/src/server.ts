@@ -32,7 +32,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { config, mailer, site, log = createLogger('warn') } = options;
   const db = await openDatabase(config.databaseUrl, log);
   const app = createApp({ config, db, mailer, log }, site);
-  const listener = await listen(app, config);
+  const listener = await listen(app, config).catch(async (error: unknown) => {
+    await db.close();
+    throw error;
+  });
 
   const sweeper = setInterval(() => {
     sweepExpired(db).catch((err: unknown) => log.warn({ err }, 'expired rows not cleared'));

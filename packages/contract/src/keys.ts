@@ -4,6 +4,8 @@ import { LIMITS } from './limits';
 
 export const keyLabelSchema = z
   .string()
+  // One line of storable text, whatever was pasted.
+  .overwrite(typed => typed.toWellFormed().replace(/[\s\p{Cc}]+/gu, ' '))
   .trim()
   .min(1, 'Give the key a label.')
   .max(LIMITS.keyLabelCharacters, `Use ${LIMITS.keyLabelCharacters} characters or fewer.`);

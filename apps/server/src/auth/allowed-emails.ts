@@ -3,18 +3,18 @@ import { z } from 'zod';
 
 const EVERYONE = '*';
 
+function toEntries(list: string): string[] {
+  const entries = list.toLowerCase().match(/[^\s,]+/g) ?? [];
+  return entries.map(entry => entry.replace(/^\*@/, '@'));
+}
+
 function isEntry(entry: string): boolean {
   return entry === EVERYONE || emailSchema.safeParse(entry.replace(/^@/, 'anyone@')).success;
 }
 
 export const allowedEmailsSchema = z
   .string()
-  .transform(list =>
-    list
-      .toLowerCase()
-      .split(/[\s,]+/)
-      .filter(Boolean)
-  )
+  .transform(toEntries)
   .refine(
     entries => entries.length > 0 && entries.every(isEntry),
     'List addresses and @domains with commas between them, or use * for everyone.'

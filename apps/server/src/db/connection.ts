@@ -4,6 +4,7 @@ import { isLoopbackHost } from '@aforesaid/contract';
 import pg from 'pg';
 import { parse, toClientConfig, type ConnectionOptions } from 'pg-connection-string';
 import { z } from 'zod';
+import { SetupError } from '../setup-error';
 
 const SOCKET_DIRS = ['/var/run/postgresql', '/tmp'];
 const SSL_MODES = ['verify-full', 'verify-ca', 'require', 'disable'];
@@ -42,7 +43,10 @@ export async function withConnection<T>(
   const client = new pg.Client(connectionConfig(url));
   // A lost connection also rejects the query that was using it.
   client.on('error', () => {});
-  await client.connect();
+  await client.connect().catch((cause: NodeJS.ErrnoException) => {
+    const reason = cause.message || cause.code;
+    throw new SetupError(`Can't connect to PostgreSQL (${reason}). Check DATABASE_URL.`, { cause });
+  });
   try {
     return await work(client);
   } finally {

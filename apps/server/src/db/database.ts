@@ -35,7 +35,7 @@ export interface Database {
 const POOL_SIZE = 20;
 const DEFAULT_TIMEOUT_MS = 10_000;
 
-function createPool(url: string, log: Logger): pg.Pool {
+function createPool(url: string, role: string | null, log: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
@@ -45,6 +45,8 @@ function createPool(url: string, log: Logger): pg.Pool {
     max: POOL_SIZE,
     // A new connection has cold caches, which the first search after a pause would pay for.
     min: 2,
+    // Each transaction switches as well, in case a pooler gives it another session.
+    onConnect: client => role && client.query(`SET ROLE ${role}`),
   });
   return pool.on('error', err => log.warn({ err }, 'idle database connection lost'));
 }
@@ -72,7 +74,7 @@ export async function openDatabase(url: string, log: Logger): Promise<Database> 
   const { applied, requestRole } = await migrate(url);
   if (applied.length > 0) log.info({ applied }, 'database migrated');
 
-  const pool = createPool(url, log);
+  const pool = createPool(url, requestRole, log);
   const lanes = {
     quick: createFairQueue({ perUser: 4, total: POOL_SIZE }),
     import: createFairQueue({ perUser: 3, total: 8 }),

@@ -2,7 +2,13 @@ import pg from 'pg';
 import { timedOut, unauthorized, unavailable } from '../http/errors';
 
 /** Queries are pipelined: those started together, as with `Promise.all`, share a round trip. */
-export type Transaction = Pick<pg.ClientBase, 'query'>;
+export interface Transaction {
+  query<Row extends pg.QueryResultRow = pg.QueryResultRow>(
+    query: string | pg.QueryConfig<unknown[]> | pg.QueryArrayConfig<unknown[]>,
+    values?: unknown[]
+  ): Promise<pg.QueryResult<Row>>;
+}
+
 export type Work<T> = (tx: Transaction) => Promise<T>;
 
 const ACCOUNT_GONE = 'AF401';
@@ -20,13 +26,25 @@ function explain(error: unknown): unknown {
 // A lost connection also rejects its queries. Without a listener it would end the process.
 const ignoreError = (): void => {};
 
+/** Work that outlives its transaction must not reach the connection's next user. */
+async function lend<T>(client: pg.PoolClient, work: Work<T>): Promise<T> {
+  let isOver = false;
+  try {
+    return await work({
+      query(query, values) {
+        if (isOver) throw new Error('The transaction is over.');
+        return client.query(query, values);
+      },
+    });
+  } finally {
+    isOver = true;
+  }
+}
+
 async function commit<T>(client: pg.PoolClient, opening: string, work: Work<T>): Promise<T> {
   // The work's first query follows the opening down the wire without waiting for its reply. If the
   // opening fails, the transaction is aborted and PostgreSQL refuses whatever follows.
-  const [opened, worked] = await Promise.allSettled([
-    client.query(opening),
-    Promise.resolve(client).then(work),
-  ]);
+  const [opened, worked] = await Promise.allSettled([client.query(opening), lend(client, work)]);
   if (opened.status === 'rejected') throw opened.reason;
   if (worked.status === 'rejected') throw worked.reason;
 
