@@ -7,7 +7,7 @@ export interface PushRequest {
   conversations: ConversationInput[];
 }
 
-export const storeOutcomeSchema = z.enum(['new', 'updated', 'skipped']);
+export const storeOutcomeSchema = importCountsSchema.keyof();
 export type StoreOutcome = z.infer<typeof storeOutcomeSchema>;
 
 export const pushResultSchema = z.object({

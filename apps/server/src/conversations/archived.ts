@@ -1,0 +1,46 @@
+import type { ConversationInput } from '@aforesaid/contract';
+import { leading } from '@aforesaid/text';
+import { shorten, type CleanMessage, type Copy } from './copy';
+import { isPrompt } from './turns';
+
+/** A conversation as the archive holds it: a copy with its gaps filled. */
+export interface Archived extends Copy {
+  title: string;
+  createdAt: string;
+  updatedAt: string;
+  /** False where `updatedAt` is only a default, which says nothing about how new the copy is. */
+  isUpdatedAtStated: boolean;
+}
+
+const PROMPT_TITLE_CHARACTERS = 80;
+
+export function titleFromPrompt(messages: CleanMessage[]): string {
+  const prompt = (messages.find(isPrompt) ?? messages[0])?.content ?? '';
+  const opening = leading(prompt.trim(), 1000);
+  return shorten(opening.replace(/\s+/g, ' ').trimEnd(), PROMPT_TITLE_CHARACTERS);
+}
+
+export function withDefaults(copy: Copy, now: string): Archived {
+  const times = copy.messages.flatMap(({ createdAt }) => createdAt ?? []).sort();
+  return {
+    ...copy,
+    title: copy.title ?? titleFromPrompt(copy.messages),
+    createdAt: copy.createdAt ?? times[0] ?? copy.updatedAt ?? now,
+    updatedAt: copy.updatedAt ?? times.at(-1) ?? copy.createdAt ?? now,
+    isUpdatedAtStated: copy.updatedAt !== null,
+  };
+}
+
+/** The conversation as one line of a download, which imports as the same conversation. */
+export function toArchiveLine(conversation: Archived): string {
+  const { externalId, title, model, createdAt, updatedAt } = conversation;
+  const messages = conversation.messages.map(message => ({
+    role: message.role,
+    kind: message.kind === 'text' ? undefined : message.kind,
+    model: message.model ?? undefined,
+    createdAt: message.createdAt ?? undefined,
+    content: message.content,
+  }));
+  const line: ConversationInput = { externalId, title, model, createdAt, updatedAt, messages };
+  return `${JSON.stringify(line)}\n`;
+}

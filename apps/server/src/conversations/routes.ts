@@ -1,0 +1,45 @@
+import { conversationSchema } from '@aforesaid/contract';
+import { notFound } from '../http/errors';
+import { idParams, jsonReply } from '../http/openapi';
+import { createRouter, userRoute, type Router } from '../http/router';
+import type { Services } from '../services';
+import { readConversations, toConversation } from './read';
+import { deleteConversations } from './write';
+
+const read = userRoute({
+  method: 'get',
+  path: '/conversations/{id}',
+  summary: 'Read a conversation',
+  request: { params: idParams },
+  responses: { 200: jsonReply(conversationSchema, 'With all its messages, in order.') },
+});
+
+const remove = userRoute({
+  method: 'delete',
+  path: '/conversations/{id}',
+  summary: 'Delete a conversation',
+  request: { params: idParams },
+  responses: { 204: { description: 'Deleted, with its messages and their words.' } },
+});
+
+export function conversationRoutes({ db }: Services): Router {
+  const router = createRouter();
+
+  router.openapi(read, async c => {
+    const { id } = c.req.valid('param');
+    const [stored] = await db.asUser(c.var.userId, tx => readConversations(tx, [id]), {
+      access: 'read',
+    });
+    if (!stored) throw notFound('conversation');
+    return c.json(toConversation(stored), 200);
+  });
+
+  router.openapi(remove, async c => {
+    const { id } = c.req.valid('param');
+    const deleted = await db.asUser(c.var.userId, tx => deleteConversations(tx, [id]));
+    if (deleted === 0) throw notFound('conversation');
+    return c.body(null, 204);
+  });
+
+  return router;
+}

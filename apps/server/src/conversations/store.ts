@@ -1,0 +1,106 @@
+import type { Source, StoreOutcome } from '@aforesaid/contract';
+import { v7 as newId } from 'uuid';
+import type { Transaction } from '../db/database';
+import type { Copy } from './copy';
+import { hashCopy } from './hash';
+import { lockNames } from './lock-names';
+import { planChanges } from './plan';
+import { findOverlapping } from './prompt-times';
+import { readConversations, type Stored } from './read';
+import { deleteConversations, writeConversations, type Destination } from './write';
+
+export interface StoreResult {
+  externalId: string;
+  /** Null if the archive holds no such conversation, as for an empty one. */
+  id: string | null;
+  status: StoreOutcome;
+}
+
+/** As much of a stored conversation as tells whether a copy is unchanged. */
+interface Known {
+  id: string;
+  externalId: string;
+  contentHash: string;
+}
+
+/** Waits for other batches that hold any of these conversations, and says which are stored. */
+async function claim(tx: Transaction, source: Source, copies: Copy[]): Promise<Known[]> {
+  const externalIds = copies.map(({ externalId }) => externalId);
+  const [, known] = await Promise.all([
+    // Gemini's turns move between conversations, so its batches can't run side by side.
+    lockNames(tx, source === 'gemini' ? [source] : externalIds.map(id => `${source} ${id}`)),
+    tx.query<Known>(
+      `SELECT id, external_id AS "externalId", content_hash AS "contentHash"
+       FROM conversations WHERE source = $1 AND external_id = ANY ($2)`,
+      [source, externalIds]
+    ),
+  ]);
+  return known.rows;
+}
+
+/** The lock keeps a conversation that is being deleted from coming back through a merge. */
+async function readForUpdate(tx: Transaction, ids: string[]): Promise<Stored[]> {
+  if (ids.length === 0) return [];
+  await tx.query('SELECT FROM conversations WHERE id = ANY ($1) FOR UPDATE', [ids]);
+  return readConversations(tx, ids);
+}
+
+/** An import still unfinished after a day was cut off on a device that never came back. */
+function adoptFromFailedImports(
+  tx: Transaction,
+  known: Known[],
+  importId: string
+): Promise<unknown> {
+  return tx.query(
+    `UPDATE conversations SET import_id = $2
+     WHERE id = ANY ($1) AND import_id <> $2 AND (
+       SELECT status = 'failed' OR (status <> 'done' AND created_at < now() - interval '1 day')
+       FROM imports WHERE imports.id = import_id)`,
+    [known.map(({ id }) => id), importId]
+  );
+}
+
+/** The one way into the archive, for imports and pushes alike. */
+export async function storeCopies(
+  tx: Transaction,
+  copies: Copy[],
+  to: Destination
+): Promise<StoreResult[]> {
+  const { source } = to;
+  const known = await claim(tx, source, copies);
+  const ids = new Map(known.map(({ externalId, id }) => [externalId, id]));
+  const hashes = new Map(known.map(({ externalId, contentHash }) => [externalId, contentHash]));
+
+  // An id that comes twice is unchanged only if every copy of it is.
+  const changedIds = new Set(
+    copies
+      .filter(copy => !ids.has(copy.externalId) || hashes.get(copy.externalId) !== hashCopy(copy))
+      .map(({ externalId }) => externalId)
+  );
+  const changed = copies.filter(({ externalId }) => changedIds.has(externalId));
+  const touched = new Set([
+    ...[...changedIds].flatMap(externalId => ids.get(externalId) ?? []),
+    ...(source === 'gemini' ? await findOverlapping(tx, changed) : []),
+  ]);
+  const stored = await readForUpdate(tx, [...touched]);
+  for (const { externalId, id } of stored) ids.set(externalId, id);
+
+  const plan = planChanges(stored, changed, { source, now: new Date().toISOString() });
+  const rows = plan.writes.map(({ conversation, cause }) => {
+    const id = ids.get(conversation.externalId) ?? newId();
+    ids.set(conversation.externalId, id);
+    return { ...conversation, id, contentHash: hashCopy(cause) };
+  });
+  const removed = plan.removals.flatMap(externalId => ids.get(externalId) ?? []);
+  await Promise.all([
+    adoptFromFailedImports(tx, known, to.importId),
+    deleteConversations(tx, removed),
+  ]);
+  await writeConversations(tx, rows, to);
+
+  return copies.map(copy => ({
+    externalId: copy.externalId,
+    id: ids.get(copy.externalId) ?? null,
+    status: plan.outcomes.get(copy) ?? 'skipped',
+  }));
+}

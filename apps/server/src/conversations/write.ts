@@ -1,0 +1,97 @@
+import type { Source } from '@aforesaid/contract';
+import type { Transaction } from '../db/database';
+import { buildIndexes } from '../search/indexer';
+import { storeIndexes } from '../search/store-indexes';
+import type { Archived } from './archived';
+import { storePromptTimes } from './prompt-times';
+
+/** Where new conversations are filed. */
+export interface Destination {
+  source: Source;
+  importId: string;
+  apiKeyId: string | null;
+}
+
+export interface Row extends Archived {
+  id: string;
+  contentHash: string;
+}
+
+function upsertConversations(tx: Transaction, rows: Row[], to: Destination): Promise<unknown> {
+  const records = rows.map(row => ({
+    id: row.id,
+    external_id: row.externalId,
+    title: row.title,
+    model: row.model,
+    created_at: row.createdAt,
+    updated_at: row.updatedAt,
+    is_updated_at_stated: row.isUpdatedAtStated,
+    content_hash: row.contentHash,
+    message_count: row.messages.length,
+    text_bytes: row.messages.reduce((sum, { content }) => sum + Buffer.byteLength(content), 0),
+  }));
+  return tx.query(
+    `INSERT INTO conversations (user_id, source, import_id, api_key_id, id, external_id, title,
+       model, created_at, updated_at, is_updated_at_stated, content_hash, message_count, text_bytes)
+     SELECT current_subject(), $2, $3, $4, id, external_id, title,
+       model, created_at, updated_at, is_updated_at_stated, content_hash, message_count, text_bytes
+     FROM json_populate_recordset(NULL::conversations, $1)
+     ON CONFLICT (user_id, id) DO UPDATE SET
+       title = excluded.title, model = excluded.model, content_hash = excluded.content_hash,
+       created_at = excluded.created_at, updated_at = excluded.updated_at,
+       is_updated_at_stated = excluded.is_updated_at_stated,
+       message_count = excluded.message_count, text_bytes = excluded.text_bytes`,
+    [JSON.stringify(records), to.source, to.importId, to.apiKeyId]
+  );
+}
+
+function insertMessages(tx: Transaction, rows: Row[], vectors: string[]): Promise<unknown> {
+  const messages = rows.flatMap(row => row.messages);
+  return tx.query(
+    `INSERT INTO messages
+       (user_id, conversation_id, ordinal, role, kind, model, created_at, content, search_vector)
+     SELECT (SELECT current_subject()), *
+     FROM unnest($1::uuid[], $2::integer[], $3::text[], $4::text[], $5::text[], $6::timestamptz[],
+                 $7::text[], string_to_array($8, E'\\n')::tsvector[])`,
+    [
+      rows.flatMap(row => row.messages.map(() => row.id)),
+      rows.flatMap(row => row.messages.map((_, ordinal) => ordinal)),
+      messages.map(({ role }) => role),
+      messages.map(({ kind }) => kind),
+      messages.map(({ model }) => model),
+      messages.map(({ createdAt }) => createdAt),
+      messages.map(({ content }) => content),
+      vectors.join('\n'),
+    ]
+  );
+}
+
+/** Writes conversations whole, over any of the same id, and makes them searchable. */
+export async function writeConversations(
+  tx: Transaction,
+  rows: Row[],
+  to: Destination
+): Promise<void> {
+  if (rows.length === 0) return;
+  const indexes = await buildIndexes(
+    rows.map(({ title, messages }) => ({ title, contents: messages.map(({ content }) => content) }))
+  );
+  const indexed = rows.flatMap(({ id }, at) =>
+    indexes[at] ? { conversationId: id, index: indexes[at] } : []
+  );
+  const vectors = indexes.flatMap(index => index.vectors);
+  await Promise.all([
+    upsertConversations(tx, rows, to),
+    tx.query('DELETE FROM messages WHERE conversation_id = ANY ($1)', [rows.map(({ id }) => id)]),
+    insertMessages(tx, rows, vectors),
+    storeIndexes(tx, indexed),
+    to.source === 'gemini' && storePromptTimes(tx, rows),
+  ]);
+}
+
+/** Returns how many there were. Their messages and index rows go with them. */
+export async function deleteConversations(tx: Transaction, ids: string[]): Promise<number> {
+  if (ids.length === 0) return 0;
+  const { rowCount } = await tx.query('DELETE FROM conversations WHERE id = ANY ($1)', [ids]);
+  return rowCount ?? 0;
+}
