@@ -1,15 +1,7 @@
-import {
-  lazy,
-  Suspense,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import type { SearchStackScreenProps } from '../../navigation/routes';
-import { COLUMN_WIDTH, GUTTER, ScreenTitle, useRefresh } from '../../ui';
+import { COLUMN_WIDTH, GUTTER, lazySheet, ScreenTitle, useRefresh } from '../../ui';
 import { FilterChips } from './filters/filter-chips';
 import { useSavedFilters } from './filters/use-saved-filters';
 import { QueryField } from './query-field';
@@ -18,9 +10,7 @@ import { useSearchKeys } from './use-search-keys';
 import { useSearchResults } from './use-search-results';
 import { useSearchRoute } from './use-search-route';
 
-const FiltersSheet = lazy(async () => ({
-  default: (await import('./filters/filters-sheet')).FiltersSheet,
-}));
+const FiltersSheet = lazySheet(async () => (await import('./filters/filters-sheet')).FiltersSheet);
 
 export function SearchScreen(props: SearchStackScreenProps<'Search'>): ReactElement {
   const route = useSearchRoute(props);
@@ -32,7 +22,8 @@ export function SearchScreen(props: SearchStackScreenProps<'Search'>): ReactElem
   const focus = useSearchKeys({ inputRef, results, openId: route.openId });
   const [isFiltering, setIsFiltering] = useState(false);
 
-  // Pushes and running imports add conversations while another tab is in front.
+  // Pushes and running imports add conversations while another tab is in front. This follows the
+  // tab, not the screen: Back from a conversation must find the list as it was left.
   const tab = props.navigation.getParent();
   const onReturn = useEffectEvent(search.update);
   useEffect(() => tab?.addListener('focus', () => onReturn()), [tab]);
@@ -56,13 +47,11 @@ export function SearchScreen(props: SearchStackScreenProps<'Search'>): ReactElem
       </View>
       <ResultList route={route} search={search} focus={focus} refreshControl={refresh.control} />
       {isFiltering && (
-        <Suspense>
-          <FiltersSheet
-            filters={filters}
-            onChange={route.change}
-            onClose={() => setIsFiltering(false)}
-          />
-        </Suspense>
+        <FiltersSheet
+          filters={filters}
+          onChange={route.change}
+          onClose={() => setIsFiltering(false)}
+        />
       )}
     </View>
   );

@@ -1,13 +1,13 @@
 import CalendarGlyph from 'lucide-react-native/icons/calendar';
 import { DateTime } from 'luxon';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../lib/format';
-import { Button, Chip, Group, LoadingState, Row, Section } from '../../../ui';
+import { Button, Chip, Group, lazyScreen, Row, Section } from '../../../ui';
 import { ChipRow } from './chip-row';
 import { datePresets, withEnd, type DateRange } from './date-range';
 
-const Calendar = lazy(async () => ({ default: (await import('./calendar')).Calendar }));
+const Calendar = lazyScreen(async () => (await import('./calendar')).Calendar);
 
 export type RangeEnd = keyof DateRange;
 
@@ -64,13 +64,12 @@ export function DateSection(props: DateSectionProps): ReactElement {
       </Group>
       {picking && (
         <View>
-          <Suspense fallback={<LoadingState label="Loading the calendar" />}>
-            <Calendar
-              key={picking}
-              day={range[picking] ?? range.from ?? range.to}
-              onPick={day => choose(withEnd(range, picking, day))}
-            />
-          </Suspense>
+          <Calendar
+            key={picking}
+            day={range[picking] ?? range.from ?? range.to}
+            onPick={day => choose(withEnd(range, picking, day))}
+          />
+
           <View style={styles.links}>
             <Button
               variant="link"
