@@ -2,12 +2,15 @@ import { LIMITS, megabytes, type ConversationInput } from '@aforesaid/contract';
 import { failure } from './core/records';
 import type { ReadOutcome } from './export-plan';
 
+/** Room for what a request puts around its conversations. */
+const ENVELOPE_BYTES = 100;
+
 export interface BatchLimits {
   conversations: number;
   /** The size of a request's whole body. */
   bytes: number;
-  /** The same, for a conversation that is too large to share a request. */
-  bytesAlone: number;
+  /** The size of the largest conversation, if one that passes `bytes` may travel alone. */
+  bytesAlone?: number;
 }
 
 export const IMPORT_BATCHES: BatchLimits = {
@@ -19,7 +22,6 @@ export const IMPORT_BATCHES: BatchLimits = {
 export const PUSH_BATCHES: BatchLimits = {
   conversations: LIMITS.pushConversations,
   bytes: LIMITS.pushBytes,
-  bytesAlone: LIMITS.pushBytes,
 };
 
 /** A batch to send, or one conversation that won't be sent. */
@@ -27,15 +29,16 @@ export type BatchStep =
   | { type: 'batch'; conversations: ConversationInput[] }
   | Exclude<ReadOutcome, { type: 'conversation' }>;
 
-/** Room for what a request puts around its conversations. */
-const ENVELOPE_BYTES = 100;
-
 // Every engine we run on has it, but React Native's types don't say so.
 declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
-/** With the comma that follows it in a list. */
 function bytesAsJson(conversation: ConversationInput): number {
-  return new TextEncoder().encode(JSON.stringify(conversation)).length + 1;
+  return new TextEncoder().encode(JSON.stringify(conversation)).length;
+}
+
+function tooLarge({ title }: ConversationInput, limits: BatchLimits): BatchStep {
+  const limit = megabytes(limits.bytesAlone ?? limits.bytes);
+  return failure(title ?? '', `It is larger than the ${limit} limit for one conversation.`);
 }
 
 /**
@@ -61,14 +64,13 @@ export async function* inBatches(
       continue;
     }
     const size = bytesAsJson(outcome.conversation);
-    if (ENVELOPE_BYTES + size > limits.bytesAlone) {
-      const reason = `It is larger than the ${megabytes(limits.bytesAlone)} limit for one conversation.`;
-      yield failure(outcome.conversation.title ?? '', reason);
+    if (size > (limits.bytesAlone ?? limits.bytes - ENVELOPE_BYTES)) {
+      yield tooLarge(outcome.conversation, limits);
       continue;
     }
     if (conversations.length > 0 && bytes + size > limits.bytes) yield takeBatch();
     conversations.push(outcome.conversation);
-    bytes += size;
+    bytes += size + ','.length;
     if (conversations.length === limits.conversations || bytes >= limits.bytes) yield takeBatch();
   }
   if (conversations.length > 0) yield takeBatch();

@@ -3,3 +3,8 @@ export type * from './export-file';
 export * from './export-plan';
 export * from './plan-import';
 export { IMPORTER_IDS, type ImporterId } from './registry';
+
+// For chats that come from a folder or a server one by one, and not as an export.
+export { DamagedExport, failure, readRecord, splitJson } from './core';
+export { LM_STUDIO_SUFFIX, readLmStudioChat } from './lm-studio';
+export { readOpenWebUiChat } from './open-webui';

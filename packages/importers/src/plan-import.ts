@@ -10,7 +10,7 @@ import {
 } from './core';
 import { openExport } from './core/open-export';
 import type { ExportFile } from './export-file';
-import { ExportRefusal, type ExportPart, type ExportPlan } from './export-plan';
+import { ExportRefusal, type ExportPart, type ExportPlan, type ReadOutcome } from './export-plan';
 import { IMPORTERS, type ImporterId } from './registry';
 
 export interface PlanOptions {
@@ -20,6 +20,19 @@ export interface PlanOptions {
 
 function wrongFile(importer: Importer, advice: string | undefined): ExportRefusal {
   return new ExportRefusal(`This doesn't look like ${importer.exportName}`, advice);
+}
+
+/** The file was whole when it was counted, so damage now means that it was changed or removed. */
+async function* readPart(part: ExportPart, pace: Pace): AsyncGenerator<ReadOutcome> {
+  try {
+    yield* paced(part.read(), pace);
+  } catch (error) {
+    if (!(error instanceof DamagedExport)) throw error;
+    throw new ExportRefusal(
+      "The file couldn't be read to its end",
+      'Check that it is still there, and import it again.'
+    );
+  }
 }
 
 async function recognises(importer: Importer, opened: OpenedExport): Promise<boolean> {
@@ -50,7 +63,7 @@ async function planWith(importer: Importer, file: ExportFile, pace: Pace): Promi
   const plan = await importer.plan(files, opened);
   const admit = (part: ExportPart): ExportPart => {
     if (!importer.unlimited) checkCount(part.total);
-    return { ...part, read: () => paced(part.read(), pace) };
+    return { ...part, read: () => readPart(part, pace) };
   };
   return plan.type === 'ready'
     ? { ...plan, parts: plan.parts.map(admit) }

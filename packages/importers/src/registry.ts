@@ -1,8 +1,21 @@
+import { aforesaidImporter } from './aforesaid';
+import { chatGptImporter } from './chatgpt';
+import { claudeImporter } from './claude';
 import type { Importer } from './core';
-
-export type ImporterId = 'chatgpt' | 'claude' | 'gemini' | 'lm-studio' | 'open-webui' | 'aforesaid';
+import { geminiImporter } from './gemini';
+import { lmStudioImporter } from './lm-studio';
+import { openWebUiImporter } from './open-webui';
 
 /** A new source is one new folder and one line here. */
-export const IMPORTERS = {} as Record<ImporterId, Importer>;
+export const IMPORTERS = {
+  chatgpt: chatGptImporter,
+  claude: claudeImporter,
+  aforesaid: aforesaidImporter,
+  gemini: geminiImporter,
+  'lm-studio': lmStudioImporter,
+  'open-webui': openWebUiImporter,
+} satisfies Record<string, Importer>;
+
+export type ImporterId = keyof typeof IMPORTERS;
 
 export const IMPORTER_IDS = Object.keys(IMPORTERS) as ImporterId[];

@@ -35,6 +35,11 @@ function tidyMessage({ role, kind, content, model, createdAt }: MessageInput): M
   };
 }
 
+/** Trimmed and fit to store, without the blank ones. */
+export function tidyMessages(messages: MessageInput[]): MessageInput[] {
+  return messages.map(tidyMessage).filter(message => message.content !== '');
+}
+
 function titleFromPrompt(messages: MessageInput[]): string {
   const prompt = messages.find(({ role, kind }) => role === 'user' && !kind) ?? messages[0];
   const start = (prompt?.content ?? '').trimStart().slice(0, TITLE_CHARACTERS * 4);
@@ -51,7 +56,7 @@ function externalIdOf(ownId: string, messages: MessageInput[]): string {
 
 /** Drops blank messages and fills in what the export left out. No time is ever made up. */
 export function finishConversation(draft: ConversationDraft): ReadOutcome {
-  const messages = draft.messages.map(tidyMessage).filter(message => message.content !== '');
+  const messages = tidyMessages(draft.messages);
   if (messages.every(message => message.role === 'system')) return { type: 'blank' };
 
   const isDated = draft.createdAt !== undefined && draft.updatedAt !== undefined;

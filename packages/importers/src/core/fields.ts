@@ -1,3 +1,5 @@
+import { roleSchema, type Role } from '@aforesaid/contract';
+
 /** A JSON object from an export. Any field may be absent or of any type. */
 export type Fields = Readonly<Record<string, unknown>>;
 
@@ -27,6 +29,10 @@ export function asText(value: unknown): string {
 /** An id, which some tools write as a number. Empty if there is none. */
 export function asId(value: unknown): string {
   return typeof value === 'number' ? String(value) : asText(value);
+}
+
+export function asRole(value: unknown): Role | undefined {
+  return roleSchema.options.find(role => role === value);
 }
 
 export function hasText(value: unknown): value is string {

@@ -7,6 +7,14 @@ const TOO_LARGE = 'This export is too large';
 
 const withCommas = (count: number): string => count.toLocaleString('en-US');
 
+function checkUnpacked(bytes: number): void {
+  if (bytes > LIMITS.importUnpackedBytes) {
+    throw new ExportRefusal(
+      `${TOO_LARGE}: the limit is ${LIMITS.importUnpackedBytes / GB} GB of unpacked conversation data`
+    );
+  }
+}
+
 export function checkSize(files: ExportFile[]): void {
   const stored = files.reduce((sum, file) => sum + file.storedSize, 0);
   if (stored > LIMITS.importStoredBytes) {
@@ -15,12 +23,12 @@ export function checkSize(files: ExportFile[]): void {
       "A zip's conversations count at their compressed size, and its pictures and audio don't count."
     );
   }
-  const unpacked = files.reduce((sum, file) => sum + file.size, 0);
-  if (unpacked > LIMITS.importUnpackedBytes) {
-    throw new ExportRefusal(
-      `${TOO_LARGE}: the limit is ${LIMITS.importUnpackedBytes / GB} GB of unpacked conversation data`
-    );
-  }
+  checkUnpacked(files.reduce((sum, file) => sum + file.size, 0));
+}
+
+/** An inner zip may be any size, being mostly media, but media don't grow when unpacked. */
+export function checkInnerZips(zips: ExportFile[]): void {
+  checkUnpacked(zips.reduce((sum, zip) => sum + Math.max(0, zip.size - zip.storedSize), 0));
 }
 
 export function checkCount(conversations: number): void {

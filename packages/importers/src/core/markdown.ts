@@ -6,6 +6,7 @@ export interface SourceLink {
 }
 
 export const IMAGE_PLACEHOLDER = '[Image]';
+export const FILE_PLACEHOLDER = '[File]';
 
 export function oneLine(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
@@ -52,13 +53,17 @@ export function isWebAddress(url: string): boolean {
   return /^https?:\/\/\S/i.test(url);
 }
 
+/** An address with the signs escaped that would end a Markdown link early. */
+export function linkTarget(url: string): string {
+  return oneLine(url).replace(/[ ()<>\\]/g, sign => `%${sign.charCodeAt(0).toString(16)}`);
+}
+
 /** A link, or only its title if the address isn't on the web. */
 export function link({ url, title = '' }: SourceLink): string {
   if (!isWebAddress(url)) return inlineText(title);
-  const target = oneLine(url).replace(/[ ()<>\\]/g, sign => `%${sign.charCodeAt(0).toString(16)}`);
   // Escaped square brackets would be read as display maths.
   const label = inlineText(title).replaceAll('[', '(').replaceAll(']', ')');
-  return label ? `[${label}](${target})` : `<${target}>`;
+  return label ? `[${label}](${linkTarget(url)})` : `<${linkTarget(url)}>`;
 }
 
 /** A bulleted list of web links, each address once. */

@@ -69,28 +69,43 @@ async function* readOutcomes(
   }
 }
 
-/** Counts the records without parsing them, and asks whose to import if they have several owners. */
+function partOf(
+  files: ExportFile[],
+  format: RecordFormat,
+  total: number,
+  isWanted: (element: JsonElement) => boolean = () => true
+): ExportPart {
+  return { source: format.source, total, read: () => readOutcomes(files, format, isWanted) };
+}
+
+function totalOf(tallies: Map<string, Tally>): number {
+  return Array.from(tallies.values()).reduce((sum, tally) => sum + tally.total, 0);
+}
+
+/** Counts the records without parsing them, as one part, whoever owns them. */
+export async function planPart(files: ExportFile[], format: RecordFormat): Promise<ExportPart> {
+  return partOf(files, format, totalOf(await countByOwner(files, format)));
+}
+
+/** Like `planPart`, but asks whose chats to import if the records have several owners. */
 export async function planRecords(files: ExportFile[], format: RecordFormat): Promise<ExportPlan> {
   const tallies = await countByOwner(files, format);
+  const owners = Array.from(tallies)
+    .filter(([id]) => id !== '')
+    .sort(([, a], [, b]) => b.total - a.total);
+  if (owners.length <= 1)
+    return { type: 'ready', parts: [partOf(files, format, totalOf(tallies))] };
+
   // A record that names no owner goes with whoever is chosen, so that none is dropped unseen.
   const unowned = tallies.get('')?.total ?? 0;
-  tallies.delete('');
-  const owners = Array.from(tallies).sort(([, a], [, b]) => b.total - a.total);
-
-  const part = (owned: number, isWanted: (element: JsonElement) => boolean): ExportPart => ({
-    source: format.source,
-    total: owned + unowned,
-    read: () => readOutcomes(files, format, isWanted),
-  });
-  if (owners.length <= 1) {
-    return { type: 'ready', parts: [part(owners[0]?.[1].total ?? 0, () => true)] };
-  }
+  const ownerOf = (element: JsonElement): string =>
+    format.ownership?.(element.outline()).ownerId ?? '';
   return {
     type: 'choose-owner',
     owners: owners.map(([id, { total, recent }]) => ({
       id,
       sampleTitles: recent.map(({ title }) => title),
-      part: part(total, element => (format.ownership?.(element.outline()).ownerId || id) === id),
+      part: partOf(files, format, total + unowned, element => [id, ''].includes(ownerOf(element))),
     })),
   };
 }

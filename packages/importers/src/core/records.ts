@@ -1,6 +1,6 @@
 import type { ExportFile } from '../export-file';
 import type { ReadOutcome } from '../export-plan';
-import { DAMAGED, DamagedExport } from './damage';
+import { DAMAGED, DamagedExport, unlessDamaged } from './damage';
 import { asFields, firstText, isFields, type Fields } from './fields';
 import { readStart } from './files';
 import type { JsonElement } from './json-element';
@@ -41,20 +41,28 @@ export async function holdsRecords(
   return false;
 }
 
-function convertOrExplain(record: unknown, convert: ConvertRecord): ReadOutcome | string {
-  if (record === undefined) return 'Its part of the file is damaged.';
-  try {
-    return (isFields(record) && convert(record)) || "It isn't a conversation in any known form.";
-  } catch {
-    return "It couldn't be read.";
-  }
+/** The object that a small file such as a manifest holds. Empty if it holds none, or is damaged. */
+export async function readObject(file: ExportFile): Promise<Fields> {
+  const elements = splitJson(file.readText());
+  const first = await unlessDamaged(elements.next());
+  await elements.return(undefined);
+  return asFields(first?.done === false && first.value.parse());
+}
+
+/** The failure for an element that can't be parsed. */
+export function unreadable(element: JsonElement): Failure {
+  return failure(element.guessTitle(), element.fault ?? 'Its part of the file is damaged.');
 }
 
 /** Never throws: one broken record is one failed conversation. */
 export function readRecord(element: JsonElement, convert: ConvertRecord): ReadOutcome {
   const record = element.parse();
-  const outcome = element.fault ?? convertOrExplain(record, convert);
-  if (typeof outcome !== 'string') return outcome;
+  if (record === undefined) return unreadable(element);
   const { title, name } = asFields(record);
-  return failure(firstText(title, name, element.guessTitle()), outcome);
+  try {
+    const outcome = isFields(record) ? convert(record) : undefined;
+    return outcome ?? failure(firstText(title, name), "It isn't a conversation in any known form.");
+  } catch {
+    return failure(firstText(title, name), "It couldn't be read.");
+  }
 }

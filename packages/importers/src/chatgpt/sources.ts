@@ -1,0 +1,27 @@
+import { asFields, asFieldsList, asText, type Fields, type SourceLink } from '../core';
+
+const MARKDOWN_LINK = /^\(?\[([^\]]*)\]\((https?:\S+?)\)\)?\s*$/;
+
+function toLink({ url, title }: Fields): SourceLink {
+  return { url: asText(url), title: asText(title) };
+}
+
+function linksOf(reference: Fields): SourceLink[] {
+  if (asText(reference.type).startsWith('image')) return [];
+  const links = [reference]
+    .concat(asFieldsList(reference.items), asFieldsList(reference.sources))
+    .flatMap(page => [page].concat(asFieldsList(page.supporting_websites)))
+    .map(toLink)
+    .filter(({ url }) => url);
+  if (links.length > 0) return links;
+  // Slim exports leave some addresses only in the reference's Markdown form.
+  const [, title, url] = MARKDOWN_LINK.exec(asText(reference.alt)) ?? [];
+  return url ? [{ url, title }] : [];
+}
+
+/** The pages that an answer cites. Their offsets go unused, because slim exports have none. */
+export function citedSources(metadata: Fields): SourceLink[] {
+  return asFieldsList(metadata.content_references)
+    .flatMap(linksOf)
+    .concat(asFieldsList(metadata.citations).map(citation => toLink(asFields(citation.metadata))));
+}

@@ -1,0 +1,47 @@
+import { isWebAddress, link } from '../../core';
+import { isReferenceId, readableList, stringsIn } from './widget-data';
+
+const SEPARATOR = '\ue202';
+/** Stands where something was removed, until the space before it has been seen to. */
+const GAP = '\ue206';
+
+const ANY_SIGN = /[\ue200-\ue206]/;
+const SIGNS = / ?[\ue200-\ue206]+/g;
+/** The second form is a marker at the very end of an answer that was stopped. */
+const MARKER = /\ue200(\w+)(?:((?:\ue202[^\ue200\ue201]*)?)\ue201|\ue202[\w\ue202]*$)/g;
+/** Without the dagger, these brackets are ordinary Chinese and Japanese punctuation. */
+const OLD_CITATION =
+  /【[^【】†\n]{0,40}†[^【】\n]*】|(?:&#8203;)?(?:``【oaicite:\d+】``|:{1,2}contentReference\[oaicite:\d+\]\{index=\d+\})(?:&#8203;)?/g;
+
+function fieldText(field: string): string {
+  if (/^[[{]/.test(field)) return readableList(field);
+  return isReferenceId(field) ? '' : field;
+}
+
+function markerText(kind: string, fields: string[]): string {
+  const [first = '', second = ''] = fields;
+  if (kind === 'i' || kind === 'image_group' || kind.endsWith('cite')) return '';
+  if (kind.endsWith('entity')) return stringsIn(first)[1] ?? '';
+  if (kind === 'url' && isWebAddress(second)) return link({ title: first, url: second });
+  return fields.map(fieldText).filter(Boolean).join(' ');
+}
+
+/** Replaces the private-use markers of citations and widgets with the words that they showed. */
+export function resolveMarkers(text: string): string {
+  if (!ANY_SIGN.test(text)) return text;
+  return text
+    .replace(
+      MARKER,
+      (_, kind: string, fields?: string) =>
+        markerText(kind, fields?.split(SEPARATOR).slice(1) ?? []) || GAP
+    )
+    .replace(SIGNS, (signs, at: number, whole: string) => {
+      const endsPhrase = /^[\s.,;:!?)]?$/.test(whole.charAt(at + signs.length));
+      return signs.startsWith(' ') && !endsPhrase ? ' ' : '';
+    });
+}
+
+/** Leaves gaps for `resolveMarkers` to close. */
+export function removeOldCitations(text: string): string {
+  return text.includes('†') || text.includes('oaicite:') ? text.replace(OLD_CITATION, GAP) : text;
+}
