@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SearchParams } from '../../navigation/routes';
+import { Card, Text } from '../../ui';
+
+export interface ChartProps {
+  /** Lists the conversations behind a figure. */
+  onSearch(filter: SearchParams): void;
+}
+
+interface ChartCardProps {
+  title: string;
+  caption?: string;
+  children: ReactNode;
+}
+
+export function ChartCard({ title, caption, children }: ChartCardProps): ReactElement {
+  return (
+    <Card>
+      <View style={styles.header}>
+        <Text role="heading" aria-level={2} variant="strong">
+          {title}
+        </Text>
+        {caption !== undefined && (
+          <Text variant="detail" color="muted">
+            {caption}
+          </Text>
+        )}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});
