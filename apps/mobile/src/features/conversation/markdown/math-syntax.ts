@@ -1,0 +1,69 @@
+import type { MarkedExtension } from 'marked';
+
+export interface MathToken {
+  type: 'math';
+  raw: string;
+  tex: string;
+  mode: 'inline' | 'display';
+}
+
+const DISPLAY = String.raw`\$\$((?:\\[^]|[^\\$])+)\$\$(?!\$)|\\\[((?:\\[^[\]]|[^\\])+)\\\]`;
+const PARENTHESES = String.raw`\\\(((?:\\[^()]|[^\\])+)\\\)`;
+// A closing dollar is never the start of a price or of a shell variable.
+const DOLLARS = String.raw`\$((?:\\.|[^\\$\n\x60])+)\$(?![\w{$(])`;
+
+const BLOCK_FORMULA = new RegExp(String.raw`^ *(?:${DISPLAY})[ \t]*(?:\n|$)`);
+const BLOCK_FORMULA_AHEAD = new RegExp(String.raw`\n *(?:${DISPLAY})[ \t]*(?:\n|$)`);
+const FORMULA = new RegExp(`^(?:${DISPLAY}|${PARENTHESES}|${DOLLARS})`);
+const EVERY_FORMULA = new RegExp(`${DISPLAY}|${PARENTHESES}|${DOLLARS}`, 'g');
+
+const TEX_SIGN = /\\[a-zA-Z]|[=^]|[^\\]_/;
+const PROSE = /(^|\s)[a-z]{2,}(\s|$)|[^\P{L}a-zα-ω]|\*\*|^[^a-z\dα-ω]*$|[-/(,]$/iu;
+
+/** Dollars also stand round prices, and `\[` is also how Markdown escapes a bracket. */
+function isFormula(raw: string, tex: string): boolean {
+  if (raw.startsWith('\\(')) return true;
+  if (raw.startsWith('\\[')) return TEX_SIGN.test(tex) || /^\s+\S/.test(tex);
+  if (raw.startsWith('$$')) return TEX_SIGN.test(tex) || !PROSE.test(tex);
+
+  const isPadded = tex.startsWith(' ');
+  if (isPadded !== tex.endsWith(' ')) return false;
+  return TEX_SIGN.test(tex) || (isPadded ? /^ [a-z](\(\w\))? $/i.test(tex) : !PROSE.test(tex));
+}
+
+function readFormula(pattern: RegExp, source: string): MathToken | undefined {
+  const [raw, ...groups] = pattern.exec(source) ?? [];
+  const tex = groups.find(Boolean);
+  if (!raw || !tex || !isFormula(raw.trimStart(), tex)) return undefined;
+  const mode = groups[0] || groups[1] ? 'display' : 'inline';
+  return { type: 'math', raw, tex: tex.trim(), mode };
+}
+
+/** Teaches marked `$…$`, `$$…$$`, `\(…\)` and `\[…\]`. */
+export const mathSyntax: MarkedExtension = {
+  extensions: [
+    {
+      name: 'math',
+      level: 'block',
+      start: source => source.search(BLOCK_FORMULA_AHEAD),
+      tokenizer: source => readFormula(BLOCK_FORMULA, source),
+    },
+    {
+      name: 'math',
+      level: 'inline',
+      start: source => source.search(/\$|\\[([]/),
+      tokenizer(source, tokens) {
+        const isCurrency =
+          /^\$[^$\\^_]/.test(source) && /[A-Z\d]/.test(tokens.at(-1)?.raw.at(-1) ?? '');
+        return isCurrency ? undefined : readFormula(FORMULA, source);
+      },
+    },
+  ],
+  hooks: {
+    // Keeps the stars and underscores of a formula from closing the emphasis around it.
+    emStrongMask: source =>
+      source.replace(EVERY_FORMULA, raw =>
+        readFormula(FORMULA, raw) ? `[${'a'.repeat(raw.length - 2)}]` : raw
+      ),
+  },
+};

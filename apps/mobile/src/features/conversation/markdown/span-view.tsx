@@ -1,0 +1,87 @@
+import { useContext, type ReactElement } from 'react';
+import { Text, type StyleProp, type TextStyle } from 'react-native';
+import { useServices } from '../../../services';
+import { FONTS, makeStyles, tint, useColors, useToast } from '../../../ui';
+import { CurrentMarkContext, MatchAnchor } from '../matches/match-anchor';
+import { InlineFormula } from '../math/formula';
+import { InkContext } from './ink';
+import type { Span } from './spans';
+
+/** The inside of a block of text. */
+export function Spans({ spans }: { spans: Span[] }): ReactElement {
+  const currentMark = useContext(CurrentMarkContext);
+  const anchored = spans.findIndex(({ mark }) => mark === currentMark);
+  return (
+    <>
+      {spans.flatMap((span, index) => [
+        index === anchored && <MatchAnchor key="anchor" />,
+        <SpanView key={index} span={span} isCurrent={span.mark === currentMark} />,
+      ])}
+    </>
+  );
+}
+
+function SpanView({ span, isCurrent }: { span: Span; isCurrent: boolean }): ReactElement | string {
+  const styles = useStyles();
+  if (span.math) return <InlineFormula span={span} />;
+
+  const isMarked = span.mark !== undefined;
+  const style = [
+    span.isBold && styles.bold,
+    span.isItalic && styles.italic,
+    span.isStruck && styles.struck,
+    span.isCode && styles.code,
+    span.color !== undefined && { color: span.color },
+    isMarked && styles.marked,
+    isCurrent && styles.underlined,
+  ].filter(Boolean);
+  const testID = isMarked ? (isCurrent ? 'current-match' : 'match') : undefined;
+
+  if (span.href) return <Link href={span.href} text={span.text} style={style} testID={testID} />;
+  if (style.length === 0) return span.text;
+  return (
+    <Text style={style} testID={testID}>
+      {span.text}
+    </Text>
+  );
+}
+
+interface LinkProps {
+  href: string;
+  text: string;
+  style: StyleProp<TextStyle>;
+  testID?: string;
+}
+
+function Link({ href, text, style, testID }: LinkProps): ReactElement {
+  const styles = useStyles();
+  const color = useColors()[useContext(InkContext).link];
+  const { platform } = useServices();
+  const showToast = useToast();
+  const open = () =>
+    platform.openLink(href).catch(() => showToast({ message: "Couldn't open this link." }));
+  return (
+    <Text role="link" onPress={open} style={[styles.underlined, { color }, style]} testID={testID}>
+      {text}
+    </Text>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  bold: { fontWeight: '600' },
+  italic: { fontStyle: 'italic' },
+  struck: { textDecorationLine: 'line-through' },
+  underlined: { textDecorationLine: 'underline' },
+  code: {
+    fontFamily: FONTS.code,
+    fontSize: 13,
+    fontVariant: ['no-contextual'],
+    backgroundColor: tint(colors.text),
+  },
+  marked: {
+    backgroundColor: colors.match,
+    color: colors.onMatch,
+    fontWeight: '600',
+    borderRadius: 3,
+  },
+}));

@@ -1,0 +1,105 @@
+import { useQuery } from '@tanstack/react-query';
+import { useContext, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { makeStyles, Text, useColors } from '../../../ui';
+import { inTurn } from '../in-turn';
+import { SideScroll } from '../markdown/side-scroll';
+import type { Span } from '../markdown/spans';
+import { CurrentMarkContext, MatchAnchor } from '../matches/match-anchor';
+import type { Drawing } from './typeset';
+
+/** At this size TeX's small letters are about as tall as those of the text round them. */
+const EM = 17;
+/** How far a formula may hang below its line before it would touch the next. */
+const MAX_HANG_EM = 0.4;
+
+interface FormulaProps {
+  span: Span;
+}
+
+/** Stands in a line of text, where a view's lower edge rests on the baseline. */
+export function InlineFormula({ span }: FormulaProps): ReactElement {
+  const styles = useStyles();
+  const em = EM * useWindowDimensions().fontScale;
+  const drawing = useDrawing(span);
+  if (!drawing) return <Source span={span} />;
+  const height = (drawing.height - Math.min(drawing.depth, MAX_HANG_EM)) * em;
+  return (
+    <View style={[styles.inline, { width: drawing.width * em, height }]}>
+      <Picture span={span} svg={drawing.svg} width="100%" height={drawing.height * em} />
+    </View>
+  );
+}
+
+export function DisplayFormula({ span }: FormulaProps): ReactElement {
+  const styles = useStyles();
+  const em = EM * useWindowDimensions().fontScale;
+  const drawing = useDrawing(span);
+  const isCurrent = useContext(CurrentMarkContext) === span.mark;
+  return (
+    <View>
+      {isCurrent && <MatchAnchor />}
+      {drawing ? (
+        <SideScroll style={styles.display}>
+          <Picture
+            span={span}
+            svg={drawing.svg}
+            width={drawing.width * em}
+            height={Math.ceil(drawing.height * em)}
+          />
+        </SideScroll>
+      ) : (
+        <Source span={span} />
+      )}
+    </View>
+  );
+}
+
+function useDrawing({ text, math }: Span): Drawing | null | undefined {
+  return useQuery({
+    queryKey: ['formula', math, text],
+    async queryFn({ signal }) {
+      const { typeset } = await import('./typeset');
+      return inTurn(() => typeset(text, { display: math === 'display' }), signal);
+    },
+    staleTime: Infinity,
+  }).data;
+}
+
+interface PictureProps extends FormulaProps {
+  svg: string;
+  width: number | '100%';
+  height: number;
+}
+
+function Picture({ span, svg, width, height }: PictureProps): ReactElement {
+  const styles = useStyles();
+  const { text } = useColors();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={span.text}
+      style={[{ width, height }, span.mark !== undefined && styles.marked]}
+    >
+      <SvgXml xml={svg} width="100%" height="100%" color={text} />
+    </View>
+  );
+}
+
+/** Shown until the formula is drawn, and for good if it can't be. */
+function Source({ span }: FormulaProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text selectable variant="code" style={span.mark !== undefined && styles.marked}>
+      {span.text}
+    </Text>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  inline: { maxWidth: '100%' },
+  display: { alignItems: 'center', paddingVertical: 4 },
+  marked: { backgroundColor: colors.match, borderRadius: 3 },
+}));
