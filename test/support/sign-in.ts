@@ -41,8 +41,6 @@ export async function signInThroughRoutes(server: Server, page: Page, email: str
 
   await page.goto(`${server.url}/app/favicon.svg`);
   const storage = { set: (key, value) => storeInPage(page, key, value) } as KeyValueStore;
-  await createCredentials(storage, 'cookie').save(
-    server.url,
-    tokensSchema.parse(await reply.json())
-  );
+  const { user } = tokensSchema.parse(await reply.json());
+  await createCredentials(storage, 'cookie').writeRecord({ server: server.url, user });
 }

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, realpathSync, rmSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -12,7 +12,7 @@ const VITE = path.resolve(WEB_APP, '../../node_modules/vite/bin/vite.js');
 /** Where this process, and every test file that it starts, keeps the build. */
 export function shareBuildFolder() {
   if (!process.env.AFORESAID_BUILD_FOLDER) {
-    const folder = mkdtempSync(path.join(tmpdir(), 'aforesaid-web-'));
+    const folder = mkdtempSync(path.join(realpathSync(tmpdir()), 'aforesaid-web-'));
     process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
     process.env.AFORESAID_BUILD_FOLDER = folder;
   }

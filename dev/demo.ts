@@ -1,0 +1,13 @@
+import path from 'node:path';
+import { runUntilStopped } from './run-until-stopped';
+import { startWebServer } from './web-server';
+
+await runUntilStopped(async onStop => {
+  const root = path.join(import.meta.dirname, 'demo-page');
+  console.log(`
+  The demo is running at ${await startWebServer({ root }, onStop)}/app/
+
+  Any address and any six digits sign in. The archive lives in the page, so a reload resets it.
+  Ctrl-C stops it.
+`);
+});
