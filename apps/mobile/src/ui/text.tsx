@@ -33,7 +33,6 @@ export const typography = StyleSheet.create({
     fontFamily: FONTS.code,
     fontSize: 13,
     lineHeight: 20,
-    fontVariant: ['no-contextual'],
   },
 });
 
