@@ -1,7 +1,7 @@
 import { SOURCE_LABELS } from '@aforesaid/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useServices } from '../../services';
 import {
   Card,
@@ -13,6 +13,7 @@ import {
   Text,
   tint,
   Touchable,
+  useColors,
 } from '../../ui';
 import { EXPORT_GUIDES } from './export-guides';
 import { isRunning } from './import-jobs';
@@ -25,7 +26,7 @@ import { useImportJob } from './use-import-job';
 export function SourceCard({ source }: { source: ExportSource }): ReactElement {
   const styles = useStyles();
   const DropTarget = useServices().platform.desktop?.DropTarget;
-  const { job, canStart, start, cancel, dismiss } = useImportJob(source);
+  const { job, canStart, isPicking, start, cancel, dismiss } = useImportJob(source);
   const [isFileOver, setIsFileOver] = useState(false);
 
   const card = (
@@ -43,7 +44,12 @@ export function SourceCard({ source }: { source: ExportSource }): ReactElement {
           onCancel={cancel}
         />
       ) : (
-        <Invitation source={source} disabled={!canStart} onPress={() => void start()} />
+        <Invitation
+          source={source}
+          busy={isPicking}
+          disabled={!canStart}
+          onPress={() => void start()}
+        />
       )}
       {job?.stage === 'ended' && <ImportSummary result={job.result} onDismiss={dismiss} />}
     </Card>
@@ -59,13 +65,15 @@ export function SourceCard({ source }: { source: ExportSource }): ReactElement {
 
 interface InvitationProps {
   source: ExportSource;
+  busy: boolean;
   disabled: boolean;
   onPress(): void;
 }
 
-function Invitation({ source, disabled, onPress }: InvitationProps): ReactElement {
+function Invitation({ source, busy, disabled, onPress }: InvitationProps): ReactElement {
   const styles = useStyles();
   const { glyph, fileTypes, steps } = EXPORT_GUIDES[source];
+  const { muted } = useColors();
   const name = SOURCE_LABELS[source];
   const [showsSteps, setShowsSteps] = useState(false);
   return (
@@ -82,7 +90,11 @@ function Invitation({ source, disabled, onPress }: InvitationProps): ReactElemen
             <Text variant="strong">{name}</Text>
             <Note>{fileTypes}</Note>
           </View>
-          <Icon glyph={Plus} color="muted" />
+          {busy ? (
+            <ActivityIndicator aria-hidden color={muted} />
+          ) : (
+            <Icon glyph={Plus} color="muted" />
+          )}
         </Touchable>
         {/* Laid over the picker, since one button can't hold another. */}
         <Touchable

@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { useIsOnline } from '../../api/session-provider';
 import { useArchiveChanged } from '../../api/use-archive-changed';
 import type { PickedFile } from '../../platform/platform';
@@ -11,6 +11,8 @@ import type { FileKind } from './run-import';
 export interface ImportControls {
   job: ImportJob | undefined;
   canStart: boolean;
+  /** Lasts seconds on Android, which copies a picked file before it hands it over. */
+  isPicking: boolean;
   /** Imports a dropped file, or else opens the picker. */
   start(dropped?: PickedFile): Promise<void>;
   cancel(): void;
@@ -24,18 +26,23 @@ export function useImportJob(kind: FileKind): ImportControls {
   const showToast = useToast();
   const archiveChanged = useArchiveChanged();
   const job = useSyncExternalStore(jobs.subscribe, () => jobs.get(kind));
+  const [isPicking, setIsPicking] = useState(false);
 
   async function pick(): Promise<PickedFile | null> {
+    setIsPicking(true);
     try {
       return await platform.files.pick();
     } catch {
       showToast({ message: "Couldn't open that file. Check that it has finished downloading." });
       return null;
+    } finally {
+      setIsPicking(false);
     }
   }
 
   return {
     job,
+    isPicking,
     canStart: isOnline && !isRunning(job),
     async start(dropped) {
       const picked = dropped ?? (await pick());
