@@ -48,7 +48,7 @@ async function readForUpdate(tx: Transaction, ids: string[]): Promise<Stored[]> 
 /** An import still unfinished after a day was cut off on a device that never came back. */
 function adoptFromFailedImports(
   tx: Transaction,
-  known: Known[],
+  ids: string[],
   importId: string
 ): Promise<unknown> {
   return tx.query(
@@ -56,8 +56,17 @@ function adoptFromFailedImports(
      WHERE id = ANY ($1) AND import_id <> $2 AND (
        SELECT status = 'failed' OR (status <> 'done' AND created_at < now() - interval '1 day')
        FROM imports WHERE imports.id = import_id)`,
-    [known.map(({ id }) => id), importId]
+    [ids, importId]
   );
+}
+
+/** Leaves out the copies whose hash is stored. An id that comes twice needs both to be. */
+function withoutUnchanged(copies: Copy[], known: Known[]): Copy[] {
+  const hashes = new Map(known.map(({ externalId, contentHash }) => [externalId, contentHash]));
+  const isChanged = (copy: Copy): boolean =>
+    !hashes.has(copy.externalId) || hashes.get(copy.externalId) !== hashCopy(copy);
+  const changed = new Set(copies.filter(isChanged).map(({ externalId }) => externalId));
+  return copies.filter(({ externalId }) => changed.has(externalId));
 }
 
 /** The one way into the archive, for imports and pushes alike. */
@@ -69,34 +78,26 @@ export async function storeCopies(
   const { source } = to;
   const known = await claim(tx, source, copies);
   const ids = new Map(known.map(({ externalId, id }) => [externalId, id]));
-  const hashes = new Map(known.map(({ externalId, contentHash }) => [externalId, contentHash]));
-
-  // An id that comes twice is unchanged only if every copy of it is.
-  const changedIds = new Set(
-    copies
-      .filter(copy => !ids.has(copy.externalId) || hashes.get(copy.externalId) !== hashCopy(copy))
-      .map(({ externalId }) => externalId)
-  );
-  const changed = copies.filter(({ externalId }) => changedIds.has(externalId));
-  const touched = new Set([
-    ...[...changedIds].flatMap(externalId => ids.get(externalId) ?? []),
+  const changed = withoutUnchanged(copies, known);
+  const stored = await readForUpdate(tx, [
+    ...changed.flatMap(({ externalId }) => ids.get(externalId) ?? []),
     ...(source === 'gemini' ? await findOverlapping(tx, changed) : []),
   ]);
-  const stored = await readForUpdate(tx, [...touched]);
-  for (const { externalId, id } of stored) ids.set(externalId, id);
+  const held = new Map(stored.map(conversation => [conversation.externalId, conversation]));
 
   const plan = planChanges(stored, changed, { source, now: new Date().toISOString() });
-  const rows = plan.writes.map(({ conversation, cause }) => {
-    const id = ids.get(conversation.externalId) ?? newId();
-    ids.set(conversation.externalId, id);
-    return { ...conversation, id, contentHash: hashCopy(cause) };
-  });
-  const removed = plan.removals.flatMap(externalId => ids.get(externalId) ?? []);
-  await Promise.all([
-    adoptFromFailedImports(tx, known, to.importId),
-    deleteConversations(tx, removed),
-  ]);
+  const rows = plan.writes.map(({ conversation, cause, firstKnownAs }) => ({
+    ...conversation,
+    id: held.get(conversation.externalId)?.id ?? newId(),
+    importId: held.get(firstKnownAs)?.importId ?? to.importId,
+    contentHash: hashCopy(cause),
+  }));
+  for (const { externalId, id } of rows) ids.set(externalId, id);
+  const removed = plan.removals.flatMap(externalId => held.get(externalId)?.id ?? []);
+
   await writeConversations(tx, rows, to);
+  await deleteConversations(tx, removed);
+  await adoptFromFailedImports(tx, [...ids.values(), ...stored.map(({ id }) => id)], to.importId);
 
   return copies.map(copy => ({
     externalId: copy.externalId,

@@ -16,28 +16,38 @@ function turnKey(turn: Turn): string | null {
   return second === null ? null : `${second} ${turn.prompt?.content.trim()}`;
 }
 
-/**
- * Returns a function that takes from a time group the turns that `linked` conversations hold.
- * A group that loses nothing is returned as it is.
- */
-export function createTakeover(linked: Copy[]): (group: Copy) => Copy {
-  const isAnswered = new Map<string | null, boolean>();
-  for (const turn of linked.flatMap(({ messages }) => splitTurns(messages))) {
-    const key = turnKey(turn);
-    if (key && !isAnswered.get(key)) isAnswered.set(key, answersOf(turn).length > 0);
-  }
+export interface Takeover {
+  /** What is left of the group: the group itself, if it lost nothing. */
+  rest: Copy;
+  /** The external ids of the conversations that hold what it lost. */
+  heirs: string[];
+}
 
-  const isTaken = (turn: Turn): boolean => {
-    const hasAnswerThere = isAnswered.get(turnKey(turn));
-    // A prompt shown twice is better than an answer lost.
-    return hasAnswerThere !== undefined && (hasAnswerThere || answersOf(turn).length === 0);
-  };
+const isAnswered = (turn: Turn): boolean => answersOf(turn).length > 0;
+
+/** Returns a function that takes from a time group the turns that `linked` conversations hold. */
+export function createTakeover(linked: Copy[]): (group: Copy) => Takeover {
+  const holders = new Map<string | null, string>();
+  const answerers = new Map<string | null, string>();
+  for (const { externalId, messages } of linked) {
+    for (const turn of splitTurns(messages)) {
+      const key = turnKey(turn);
+      if (key) holders.set(key, externalId);
+      if (key && isAnswered(turn)) answerers.set(key, externalId);
+    }
+  }
 
   return group => {
     const turns = splitTurns(group.messages);
-    const left = turns.filter(turn => !isTaken(turn));
-    if (left.length === turns.length) return group;
-    const rest = { ...group, messages: joinTurns(left) };
-    return left[1] === turns[1] ? rest : { ...rest, title: null, createdAt: null };
+    // A prompt shown twice is better than an answer lost.
+    const heirs = turns.map(turn => (isAnswered(turn) ? answerers : holders).get(turnKey(turn)));
+    const left = turns.filter((_, index) => heirs[index] === undefined);
+    if (left.length === turns.length) return { rest: group, heirs: [] };
+    // A group's title and date are those of its first prompt.
+    const details = left[1] === turns[1] ? group : { ...group, title: null, createdAt: null };
+    return {
+      rest: { ...details, messages: joinTurns(left) },
+      heirs: heirs.filter(heir => heir !== undefined),
+    };
   };
 }

@@ -14,12 +14,14 @@ export interface Destination {
 
 export interface Row extends Archived {
   id: string;
+  importId: string;
   contentHash: string;
 }
 
 function upsertConversations(tx: Transaction, rows: Row[], to: Destination): Promise<unknown> {
   const records = rows.map(row => ({
     id: row.id,
+    import_id: row.importId,
     external_id: row.externalId,
     title: row.title,
     model: row.model,
@@ -31,9 +33,9 @@ function upsertConversations(tx: Transaction, rows: Row[], to: Destination): Pro
     text_bytes: row.messages.reduce((sum, { content }) => sum + Buffer.byteLength(content), 0),
   }));
   return tx.query(
-    `INSERT INTO conversations (user_id, source, import_id, api_key_id, id, external_id, title,
+    `INSERT INTO conversations (user_id, source, api_key_id, import_id, id, external_id, title,
        model, created_at, updated_at, is_updated_at_stated, content_hash, message_count, text_bytes)
-     SELECT current_subject(), $2, $3, $4, id, external_id, title,
+     SELECT current_subject(), $2, $3, import_id, id, external_id, title,
        model, created_at, updated_at, is_updated_at_stated, content_hash, message_count, text_bytes
      FROM json_populate_recordset(NULL::conversations, $1)
      ON CONFLICT (user_id, id) DO UPDATE SET
@@ -41,7 +43,7 @@ function upsertConversations(tx: Transaction, rows: Row[], to: Destination): Pro
        created_at = excluded.created_at, updated_at = excluded.updated_at,
        is_updated_at_stated = excluded.is_updated_at_stated,
        message_count = excluded.message_count, text_bytes = excluded.text_bytes`,
-    [JSON.stringify(records), to.source, to.importId, to.apiKeyId]
+    [JSON.stringify(records), to.source, to.apiKeyId]
   );
 }
 

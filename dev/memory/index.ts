@@ -1,0 +1,2 @@
+export { createMemoryApi } from './memory-api';
+export { createOpenAuth } from './open-auth';

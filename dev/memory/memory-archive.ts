@@ -1,0 +1,30 @@
+import type { ApiKey, BatchResult, ImportRecord } from '@aforesaid/contract';
+import type { Stored } from '@aforesaid/server/conversations/read';
+import { notFound } from '@aforesaid/server/http/errors';
+import type { Progress } from '@aforesaid/server/imports/progress';
+
+export interface MemoryImport extends Pick<
+  ImportRecord,
+  'id' | 'source' | 'fileName' | 'createdAt'
+> {
+  progress: Progress;
+  /** By batch id. */
+  answers: Map<string, BatchResult>;
+}
+
+/** One user's rows, by id and oldest first. */
+export interface MemoryArchive {
+  conversations: Map<string, Stored>;
+  imports: Map<string, MemoryImport>;
+  keys: Map<string, ApiKey>;
+}
+
+export function emptyArchive(): MemoryArchive {
+  return { conversations: new Map(), imports: new Map(), keys: new Map() };
+}
+
+export function find<Row>(rows: Map<string, Row>, id: string, thing: string): Row {
+  const row = rows.get(id);
+  if (!row) throw notFound(thing);
+  return row;
+}
