@@ -1,0 +1,38 @@
+/** A line under a record's title: a file's name, a count, or a Canvas document. */
+export interface Note {
+  text: string;
+  url: string;
+}
+
+/** One entry of My Activity, the same whether it was read from JSON or from HTML. */
+export interface ActivityRecord {
+  /** False in other Google products' activity, whose files have the same name and shape. */
+  isGemini: boolean;
+  /** A label in the account's language, and the whole prompt. */
+  title: string;
+  notes: Note[];
+  /** Uploads and generated media, by the names that Takeout gave their files. */
+  storedFiles: string[];
+  /** Whole epoch seconds, since HTML has no finer time. Null if the date can't be read. */
+  second: number | null;
+  writtenDate: string;
+  /** Regenerated answers follow one another: HTML doesn't show where each ends. */
+  answerHtml: string;
+  chatIds: string[];
+}
+
+const CHAT_LINK =
+  /(?:gemini|bard)\.google\.com\/(?:u\/\d+\/)?(?:app|chat|gem\/[\w-]+)\/(?:c\/)?([\w-]+)/g;
+
+export function chatIdsIn(text: string): string[] {
+  return Array.from(new Set(Array.from(text.matchAll(CHAT_LINK), ([, id = '']) => id)));
+}
+
+/** Product names are translated, but keep this word. */
+export function namesGemini(text: string): boolean {
+  return /Gemini|\bBard\b/.test(text);
+}
+
+export function withLineFeeds(text: string): string {
+  return text.replaceAll('\r\n', '\n');
+}

@@ -1,0 +1,92 @@
+import type { MessageInput } from '@aforesaid/contract';
+import {
+  asFields,
+  asFieldsList,
+  asId,
+  asText,
+  baseName,
+  fenced,
+  finishConversation,
+  firstText,
+  IMAGE_PLACEHOLDER,
+  paragraphs,
+  sourceList,
+  toIsoTime,
+  type Fields,
+} from '../core';
+import type { ReadOutcome } from '../export-plan';
+
+/** Uploads are stored as Drive ids or as bytes, never with a name. */
+const MEDIA_PLACEHOLDERS = Object.entries({
+  driveImage: IMAGE_PLACEHOLDER,
+  inlineImage: IMAGE_PLACEHOLDER,
+  driveAudio: '[Audio]',
+  inlineAudio: '[Audio]',
+  driveVideo: '[Video]',
+  driveDocument: '[File]',
+  inlineFile: '[File]',
+});
+
+export function isAiStudioChat(record: Fields): boolean {
+  return typeof record.chunkedPrompt === 'object' && record.chunkedPrompt !== null;
+}
+
+/** `parts` repeat the text in the pieces it was streamed in, so they only stand in for it. */
+function textOf(chunk: Fields): string {
+  return (
+    asText(chunk.text) ||
+    asFieldsList(chunk.parts)
+      .map(part => asText(part.text))
+      .join('')
+  );
+}
+
+function contentOf(chunk: Fields): string {
+  const videoId = asText(asFields(chunk.youtubeVideo).id);
+  const sources = asFieldsList(asFields(chunk.grounding).groundingSources);
+  return paragraphs([
+    textOf(chunk),
+    ...MEDIA_PLACEHOLDERS.map(([field, placeholder]) => (chunk[field] ? placeholder : '')),
+    chunk.youtubeVideo ? `[Video] ${videoId && `https://youtu.be/${videoId}`}` : '',
+    sourceList(sources.map(({ uri, title }) => ({ url: asText(uri), title: asText(title) }))),
+  ]);
+}
+
+function codeRunsOf(chunk: Fields): string[] {
+  const hasOwnRun = chunk.executableCode ?? chunk.codeExecutionResult;
+  return (hasOwnRun ? [chunk] : asFieldsList(chunk.parts)).flatMap(holder => {
+    const { code, language } = asFields(holder.executableCode);
+    const { output } = asFields(holder.codeExecutionResult);
+    return [fenced(asText(code), asText(language).toLowerCase()), fenced(asText(output))];
+  });
+}
+
+function readChunk(chunk: Fields): MessageInput[] {
+  const createdAt = toIsoTime(chunk.createTime);
+  return [
+    {
+      role: chunk.role === 'user' ? 'user' : 'assistant',
+      kind: chunk.isThought === true ? 'reasoning' : 'text',
+      content: contentOf(chunk),
+      createdAt,
+    },
+    ...codeRunsOf(chunk).map((content): MessageInput => ({ role: 'tool', content, createdAt })),
+    { role: 'system', content: asText(chunk.errorMessage), createdAt },
+  ];
+}
+
+/** A chat that AI Studio saved to Drive, under its title. */
+export function readAiStudioChat(record: Fields, path: string): ReadOutcome {
+  const { systemInstruction } = record;
+  return finishConversation({
+    externalId: asId(record.id),
+    title: firstText(record.title, baseName(path).replace(/\.(json|txt)$/i, '')),
+    fallbackModel: asText(asFields(record.runSettings).model).replace(/^models\//, ''),
+    createdAt: toIsoTime(record.createTime),
+    updatedAt: toIsoTime(record.updateTime),
+    messages: [
+      { role: 'system', content: asText(systemInstruction) || textOf(asFields(systemInstruction)) },
+      ...asFieldsList(asFields(record.chunkedPrompt).chunks).flatMap(readChunk),
+    ],
+  });
+}

@@ -1,0 +1,184 @@
+import {
+  fenced,
+  htmlAttribute,
+  IMAGE_PLACEHOLDER,
+  inlineText,
+  isWebAddress,
+  linkTarget,
+  oneLine,
+} from '../../core';
+import type { MarkdownWriter } from './markdown-writer';
+
+/** What the elements of one answer share while it is converted. */
+export interface Conversion {
+  writer: MarkdownWriter;
+  /** The text so far of an element whose content is taken as it is. */
+  verbatim: string | null;
+  /** The next item's number; null in a bulleted list. */
+  itemNumber: number | null;
+  /** The line under a table's header while that is read, empty after it, null outside tables. */
+  headerRule: string | null;
+}
+
+/** Writes an element's start, and returns what to do at its end. */
+type Element = (conversion: Conversion, attributes: string) => (() => void) | undefined;
+
+const CELL_RULES = new Map([
+  ['center', ' :-: |'],
+  ['right', ' --: |'],
+]);
+
+function span(writer: MarkdownWriter, opening: string, closing = opening): () => void {
+  writer.openSpan(opening);
+  return () => writer.closeSpan(opening, closing);
+}
+
+function verbatim(conversion: Conversion, use?: (text: string) => void): () => void {
+  conversion.verbatim = '';
+  return () => {
+    use?.(conversion.verbatim ?? '');
+    conversion.verbatim = null;
+  };
+}
+
+function writeBlock(writer: MarkdownWriter, block: string): undefined {
+  writer.endBlock();
+  writer.writeLines(block);
+  writer.endBlock();
+}
+
+const heading =
+  (level: number): Element =>
+  ({ writer }) => {
+    if (writer.isSingleLine) return span(writer, '**');
+    writer.endBlock();
+    writer.isSingleLine = true;
+    const closeSpan = span(writer, `${'#'.repeat(level)} `, '');
+    return () => {
+      closeSpan();
+      writer.isSingleLine = false;
+      writer.endBlock();
+    };
+  };
+
+const anchor: Element = ({ writer }, attributes) => {
+  const url = htmlAttribute(attributes, 'href');
+  return isWebAddress(url) ? span(writer, '[', `](${linkTarget(url)})`) : undefined;
+};
+
+const image: Element = ({ writer }, attributes): undefined => {
+  const description = inlineText(htmlAttribute(attributes, 'alt'));
+  writer.space();
+  writer.write(description ? `[Image: ${description}]` : IMAGE_PLACEHOLDER);
+  writer.space();
+};
+
+const inlineCode: Element = conversion =>
+  verbatim(conversion, text => {
+    const code = oneLine(conversion.headerRule === null ? text : text.replaceAll('|', '\\|'));
+    const ticks = code.match(/`+/g)?.reduce((longest, run) => (run > longest ? run : longest));
+    if (ticks) conversion.writer.write(`\`${ticks} ${code} ${ticks}\``);
+    else if (code) conversion.writer.write(`\`${code}\``);
+  });
+
+const codeBlock: Element = (conversion, attributes) =>
+  conversion.writer.isSingleLine
+    ? inlineCode(conversion, attributes)
+    : verbatim(conversion, code => writeBlock(conversion.writer, fenced(code)));
+
+const quote: Element = ({ writer }) => {
+  writer.endBlock();
+  writer.openContainer('> ', '> ');
+  return () => {
+    writer.closeContainer('> ');
+    writer.endBlock();
+  };
+};
+
+function list(conversion: Conversion, firstNumber: number | null): () => void {
+  const { writer, itemNumber: outerNumber } = conversion;
+  conversion.itemNumber = firstNumber;
+  // Only a list that starts at 1 may follow a line of text directly.
+  if (writer.isIndented && (firstNumber ?? 1) === 1) writer.endLine();
+  else writer.endBlock();
+  return () => {
+    conversion.itemNumber = outerNumber;
+    writer.endBlock();
+  };
+}
+
+const listItem: Element = conversion => {
+  const { writer } = conversion;
+  const marker = conversion.itemNumber === null ? '- ' : `${conversion.itemNumber++}. `;
+  writer.endLine();
+  writer.openContainer(marker, ' '.repeat(marker.length));
+  return () => {
+    writer.closeContainer(marker);
+    writer.dropBlankLine();
+  };
+};
+
+const table: Element = conversion => {
+  const { writer } = conversion;
+  if (writer.isSingleLine) return () => writer.space();
+  writer.endBlock();
+  conversion.headerRule = '|';
+  return () => {
+    conversion.headerRule = null;
+    writer.endBlock();
+  };
+};
+
+const row: Element = conversion => {
+  const { writer } = conversion;
+  if (writer.isSingleLine) return () => writer.space();
+  writer.endLine();
+  writer.write('|');
+  return () => {
+    writer.endLine();
+    writer.write(conversion.headerRule ?? '');
+    conversion.headerRule &&= '';
+  };
+};
+
+const cell: Element = (conversion, attributes) => {
+  const { writer } = conversion;
+  writer.space();
+  if (writer.isSingleLine) return () => writer.space();
+  if (conversion.headerRule) {
+    conversion.headerRule += CELL_RULES.get(htmlAttribute(attributes, 'align')) ?? ' --- |';
+  }
+  writer.isSingleLine = true;
+  return () => {
+    writer.isSingleLine = false;
+    writer.space();
+    writer.write('|');
+  };
+};
+
+export const ELEMENTS = new Map<string, Element>([
+  ...[1, 2, 3, 4, 5, 6].map(level => [`h${level}`, heading(level)] as const),
+  ['strong', ({ writer }) => span(writer, '**')],
+  ['b', ({ writer }) => span(writer, '**')],
+  ['em', ({ writer }) => span(writer, '*')],
+  ['i', ({ writer }) => span(writer, '*')],
+  ['del', ({ writer }) => span(writer, '~~')],
+  ['a', anchor],
+  ['img', image],
+  ['code', inlineCode],
+  ['pre', codeBlock],
+  ['hr', ({ writer }) => writeBlock(writer, '---')],
+  ['blockquote', quote],
+  ['ul', conversion => list(conversion, null)],
+  [
+    'ol',
+    (conversion, attributes) => list(conversion, Number(htmlAttribute(attributes, 'start')) || 1),
+  ],
+  ['li', listItem],
+  ['table', table],
+  ['tr', row],
+  ['th', cell],
+  ['td', cell],
+  ['script', conversion => verbatim(conversion)],
+  ['style', conversion => verbatim(conversion)],
+]);

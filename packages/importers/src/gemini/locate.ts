@@ -1,0 +1,77 @@
+import {
+  baseName,
+  filesNamed,
+  holdsRecords,
+  readStart,
+  unlessDamaged,
+  type Fields,
+  type OpenedExport,
+} from '../core';
+import type { ExportFile } from '../export-file';
+import { splitCells } from './activity/html-cells';
+import { readHtmlRecord } from './activity/html-record';
+import { readJsonRecord } from './activity/json-record';
+import { isAiStudioChat } from './ai-studio';
+import { isWorkspaceChat } from './workspace';
+
+const CELLS_SAMPLED = 50;
+
+/** AI Studio's files are named after their chats, with any dots those have and no extension. */
+const DATA_NAME = /\.(json|html?)$|^conversation_.*\.txt$|(?<!\.[a-z][a-z\d]{0,4})$/i;
+const GEMINI_PATH = /gemini|\bbard\b|ai ?studio/i;
+/** The user's own uploads lie beside the log, and can be exports themselves. */
+const UPLOAD_NAME = /-[\da-f]{16}(\.\w+)?$/;
+/** A zip as some service made it, where files that aren't ours can hold account details. */
+const SERVICE_EXPORT_PATH = /(^|\/)(takeout|conversations|users?|aforesaid)\b|\.zip$/i;
+
+export async function isPage(file: ExportFile): Promise<boolean> {
+  return /^\s*</.test(await readStart(file, 64));
+}
+
+function isGeminiRecord(record: Fields): boolean {
+  return isWorkspaceChat(record) || isAiStudioChat(record) || readJsonRecord(record).isGemini;
+}
+
+async function holdsGemini(file: ExportFile): Promise<boolean> {
+  if (!(await isPage(file))) return holdsRecords(file, isGeminiRecord);
+  let sampled = 0;
+  for await (const cell of splitCells(file.readText())) {
+    if (readHtmlRecord(cell).isGemini) return true;
+    if (++sampled === CELLS_SAMPLED) break;
+  }
+  return false;
+}
+
+/** In every language the log is named after the folder two above it: My Activity/…/MyActivity. */
+function isActivityLog({ path }: ExportFile): boolean {
+  const [name = '', , folder = 'myactivity'] = path
+    .toLowerCase()
+    .replace(/[\s_-]/g, '')
+    .split('/')
+    .reverse();
+  return name.startsWith(folder);
+}
+
+async function thoseHoldingGemini(files: ExportFile[]): Promise<ExportFile[]> {
+  const found: ExportFile[] = [];
+  for (const file of files) {
+    const check = holdsGemini(file);
+    if (await (isActivityLog(file) ? check : unlessDamaged(check))) found.push(file);
+  }
+  return found;
+}
+
+/** Names are translated, so content decides. Paths only keep other products' files unread. */
+export async function locateGemini({ isZip, files }: OpenedExport): Promise<ExportFile[]> {
+  const [first] = files;
+  if (!isZip) return first && (await holdsGemini(first)) ? files : [];
+
+  const data = filesNamed(files, DATA_NAME).filter(({ path }) => !UPLOAD_NAME.test(baseName(path)));
+  const named = data.filter(({ path }) => GEMINI_PATH.test(path));
+  const found = await thoseHoldingGemini(named);
+  if (found.length > 0) return found;
+
+  const others = data.filter(({ path }) => !GEMINI_PATH.test(path));
+  const isHomeMade = !files.some(({ path }) => SERVICE_EXPORT_PATH.test(path));
+  return thoseHoldingGemini(isHomeMade ? others : others.filter(isActivityLog));
+}

@@ -1,0 +1,41 @@
+import type { MessageInput } from '@aforesaid/contract';
+import { decodeXML } from 'entities/decode';
+import { htmlAttribute, splitThinking, toolMessage } from '../core';
+
+/** A `<details>` of any other type is the model's own text, as is one quoted in its reasoning. */
+const BLOCK =
+  /<details(?=\s)(?=[^<>]*\stype="(?:reasoning|tool_calls|code_interpreter)")([^<>]*)>([^]*?)(?:(?<!\n> )<\/details>|$)/g;
+const SUMMARY = /^\s*<summary>[^]*?<\/summary>/;
+
+function readBlock(attributes: string, markup: string): MessageInput[] {
+  const field = (name: string): string => htmlAttribute(attributes, name);
+  const body = markup.replace(SUMMARY, '');
+  switch (field('type')) {
+    case 'reasoning':
+      return [
+        { role: 'assistant', kind: 'reasoning', content: decodeXML(body).replace(/^> ?/gm, '') },
+      ];
+    case 'code_interpreter':
+      return [{ role: 'tool', content: body }, toolMessage('', field('output'))];
+    default:
+      return [
+        toolMessage(field('name'), field('arguments')),
+        toolMessage('', field('result') || decodeXML(body)),
+      ];
+  }
+}
+
+/** A reply as versions up to 0.9 store it: text, with reasoning and tool use folded into it. */
+export function readDetailsBlocks(content: string): MessageInput[] {
+  const messages: MessageInput[] = [];
+  let from = 0;
+  for (const block of content.matchAll(BLOCK)) {
+    const [whole, attributes = '', markup = ''] = block;
+    messages.push(
+      ...splitThinking(content.slice(from, block.index)),
+      ...readBlock(attributes, markup)
+    );
+    from = block.index + whole.length;
+  }
+  return [...messages, ...splitThinking(content.slice(from))];
+}

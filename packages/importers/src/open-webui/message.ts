@@ -1,0 +1,111 @@
+import type { MessageInput, Role } from '@aforesaid/contract';
+import {
+  asFields,
+  asFieldsList,
+  asList,
+  asRole,
+  asText,
+  attachmentNames,
+  attachmentText,
+  fenced,
+  firstText,
+  hasText,
+  IMAGE_PLACEHOLDER,
+  paragraphs,
+  splitThinking,
+  toIsoTime,
+  toolMessage,
+  type Fields,
+} from '../core';
+import { readDetailsBlocks } from './details-blocks';
+
+/** A string, or a list of parts. Pictures in a list are never read: they can be whole files. */
+function textOf(content: unknown): string {
+  if (typeof content === 'string') return content;
+  return paragraphs(
+    asList(content).map(part => {
+      const { type, text } = asFields(part);
+      return type === 'image_url' ? IMAGE_PLACEHOLDER : firstText(part, text);
+    })
+  );
+}
+
+function readOutputItem(item: Fields): MessageInput[] {
+  switch (item.type) {
+    case 'message':
+      return splitThinking(textOf(item.content));
+    case 'reasoning':
+      return [
+        {
+          role: 'assistant',
+          kind: 'reasoning',
+          content: textOf(item.summary) || textOf(item.content),
+        },
+      ];
+    case 'function_call':
+      return [toolMessage(asText(item.name), item.arguments)];
+    case 'function_call_output':
+      return [toolMessage('', textOf(item.output))];
+    case 'open_webui:code_interpreter':
+      return [
+        { role: 'tool', content: fenced(asText(item.code), asText(item.lang)) },
+        toolMessage('', item.output),
+      ];
+    default:
+      return [];
+  }
+}
+
+function isAnswer({ role, kind, content }: MessageInput): boolean {
+  return role === 'assistant' && !kind && hasText(content);
+}
+
+/** By version, the reply is in `content`, in `output` or in both. The two are never joined. */
+function readReply(node: Fields): MessageInput[] {
+  const output = asFieldsList(node.output)
+    .flatMap(readOutputItem)
+    .filter(({ content }) => hasText(content));
+  if (output.some(isAnswer)) return output;
+  const content = readDetailsBlocks(textOf(node.content));
+  return output.length > 0 ? [...output, ...content.filter(isAnswer)] : content;
+}
+
+const fileName = (file: Fields): string => firstText(file.name, asFields(file.file).filename);
+
+function fileList(files: Fields[]): string {
+  const pictures = files.filter(file => file.type === 'image' && !fileName(file));
+  return paragraphs([
+    attachmentNames(files.map(fileName)),
+    ...pictures.map(() => IMAGE_PLACEHOLDER),
+  ]);
+}
+
+function uploadedText(file: Fields): MessageInput {
+  const { data, content } = asFields(file.file);
+  const text = firstText(asFields(data).content, content, file.content);
+  return { role: 'user', kind: 'attachment', content: attachmentText(fileName(file), text) };
+}
+
+function readContent(node: Fields, role: Role): MessageInput[] {
+  const files = asFieldsList(node.files);
+  if (role !== 'assistant') {
+    return [
+      { role, content: paragraphs([textOf(node.content), fileList(files)]) },
+      ...files.map(uploadedText),
+    ];
+  }
+  const reply = readReply(node);
+  return reply.some(isAnswer) ? reply : [...reply, { role, content: fileList(files) }];
+}
+
+export function readMessage(node: Fields): MessageInput[] {
+  // An arena's alias hides the model that answered.
+  const model = firstText(node.selectedModelId, node.model, node.modelName);
+  const role = asRole(node.role) ?? (model || node.output || node.done ? 'assistant' : 'user');
+  const createdAt = toIsoTime(node.timestamp);
+  return readContent(node, role).map(message => ({
+    ...message,
+    model: message.role === 'assistant' ? model : undefined,
+    createdAt,
+  }));
+}
