@@ -1,6 +1,7 @@
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { conversationRoutes } from './conversations/routes';
+import { exportRoutes } from './export/routes';
 import { handleError } from './http/error-handler';
 import { notFound } from './http/errors';
 import { logRequests } from './http/request-log';
@@ -12,16 +13,19 @@ import { importRoutes } from './imports/routes';
 import { insightRoutes } from './insights/routes';
 import { keyRoutes } from './keys/routes';
 import { pushRoutes } from './push/routes';
+import { searchRoutes } from './search/routes';
 import type { Services } from './services';
 
 const FEATURES = [
   authRoutes,
+  searchRoutes,
   conversationRoutes,
   importRoutes,
   insightRoutes,
   keyRoutes,
   pushRoutes,
   accountRoutes,
+  exportRoutes,
 ];
 
 export function createApp(services: Services, site: SiteFiles = {}): Router {
