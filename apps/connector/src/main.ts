@@ -1,5 +1,11 @@
-import { Command } from 'commander';
+import { homedir } from 'node:os';
+import { setTimeout } from 'node:timers/promises';
+import { runProgram } from './program';
 
-await new Command('connector.mjs')
-  .description('Sends your local-model chats to your Aforesaid archive.')
-  .parseAsync();
+process.exitCode = await runProgram(process.argv.slice(2), {
+  env: process.env,
+  homeDir: homedir(),
+  stdout: process.stdout,
+  stderr: process.stderr,
+  wait: seconds => setTimeout(seconds * 1000),
+});
