@@ -57,17 +57,18 @@ export function thoughtsText(content: Fields): string {
   return paragraphs(thoughts) || rawText(content);
 }
 
-/** What was typed or said, then the uploads. A picture is listed twice, and has a name only once. */
+/** What was typed or said, then the uploads. A picture can be both a part and an upload. */
 export function promptText(message: Fields): string {
   const content = asFields(message.content);
   const parts = asList(content.parts);
   const uploads = asFieldsList(asFields(message.metadata).attachments);
   if (uploads.length === 0 && !parts.some(isImage)) return contentText(message.content);
 
-  const namedIds = new Set(uploads.filter(upload => hasText(upload.name)).map(({ id }) => id));
-  const unnamedImages = parts
-    .filter(isImage)
-    .filter(image => !namedIds.has(baseName(asText(image.asset_pointer))));
+  const namedImages = uploads.filter(
+    upload =>
+      hasText(upload.name) && asText(upload.mime_type ?? upload.mimeType).startsWith('image/')
+  );
+  const unnamedImages = parts.filter(isImage).slice(namedImages.length);
   return (
     paragraphs([
       rawText({ ...content, parts: parts.filter(part => !isImage(part)) }),

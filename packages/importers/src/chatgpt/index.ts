@@ -1,5 +1,5 @@
 import {
-  adviseIfEmpty,
+  adviseIfNoRecords,
   filesNamed,
   locateConversationsJson,
   planPart,
@@ -20,7 +20,7 @@ async function advise(opened: OpenedExport): Promise<string | undefined> {
   if ((await locateConversationsJson(opened, isDeepSeekRecord)).length > 0) {
     return "It looks like a DeepSeek export, which Aforesaid can't read.";
   }
-  const advice = await adviseIfEmpty(opened);
+  const advice = await adviseIfNoRecords(opened);
   if (advice || filesNamed(opened.files, NEIGHBOURS).length === 0) return advice;
   return 'It is a part of the export that holds no chats. Pick the .zip that has the conversations.';
 }

@@ -1,4 +1,4 @@
-import { asList, fenced, paragraphs, titled, type Fields } from '../core';
+import { asList, fenced, IMAGE_PLACEHOLDER, paragraphs, titled, type Fields } from '../core';
 import { canvasText } from './canvas';
 import { codeText, contentText, imageText, isImage, rawText } from './content';
 
@@ -17,8 +17,9 @@ export function toolCallText(tool: string, content: Fields): string {
 
 export function toolOutputText(tool: string, content: Fields): string {
   const type = content.content_type;
-  if (type === 'execution_output' || type === 'citable_code_output')
-    return fenced(rawText(content));
+  if (type === 'execution_output' || type === 'citable_code_output') {
+    return content.text === '<<ImageDisplayed>>' ? IMAGE_PLACEHOLDER : fenced(rawText(content));
+  }
   // A tool's plain text is addressed to the model: receipts, instructions and files' contents.
   if (type === 'text' || LOOK_UP_TOOL.test(tool)) return '';
   if (type !== 'multimodal_text') return contentText(content);

@@ -1,4 +1,4 @@
-import { adviseIfEmpty, readObject, type OpenedExport } from '../core';
+import { adviseIfNoRecords, readObject, type OpenedExport } from '../core';
 
 const OTHER_CATEGORY =
   /(^|\/)((artifacts|design_chats|projects|memories|reflections|channels)\/[^/]+(\/artifact)?|users|projects|memories|login_history|channel_session_transcripts)\.json$/;
@@ -12,7 +12,7 @@ export async function advise(opened: OpenedExport): Promise<string | undefined> 
       'Download conversations-000.zip from the link inside it, and pick that.'
     );
   }
-  const advice = await adviseIfEmpty(opened);
+  const advice = await adviseIfNoRecords(opened);
   if (advice || !opened.files.some(({ path }) => OTHER_CATEGORY.test(path))) return advice;
   return 'It is another part of the export. Pick conversations-000.zip, which holds the chats.';
 }

@@ -1,9 +1,9 @@
 import { LIMITS, type MessageInput } from '@aforesaid/contract';
+import { cleanText } from '@aforesaid/text';
 import type { ReadOutcome } from '../export-plan';
 import { contentId } from './content-id';
 import { oneLine, trimBlock } from './markdown';
-
-const TITLE_CHARACTERS = 80;
+import { titleFromPrompt } from './title';
 
 /** What an adapter found. Anything may be blank or absent; times come from `toIsoTime`. */
 export interface ConversationDraft {
@@ -16,20 +16,15 @@ export interface ConversationDraft {
   messages: MessageInput[];
 }
 
-/** PostgreSQL's text holds neither NUL nor half a surrogate pair. */
-function storable(text: string): string {
-  return text.replaceAll('\0', '').toWellFormed();
-}
-
 function modelName(model: string | null | undefined): string | undefined {
-  return (model && storable(model.slice(0, LIMITS.modelCharacters)).trim()) || undefined;
+  return (model && cleanText(model.slice(0, LIMITS.modelCharacters)).trim()) || undefined;
 }
 
 function tidyMessage({ role, kind, content, model, createdAt }: MessageInput): MessageInput {
   return {
     role,
     kind: kind === 'text' ? undefined : kind,
-    content: trimBlock(storable(content)),
+    content: trimBlock(cleanText(content)),
     model: modelName(model),
     createdAt: createdAt ?? undefined,
   };
@@ -38,15 +33,6 @@ function tidyMessage({ role, kind, content, model, createdAt }: MessageInput): M
 /** Trimmed and fit to store, without the blank ones. */
 export function tidyMessages(messages: MessageInput[]): MessageInput[] {
   return messages.map(tidyMessage).filter(message => message.content !== '');
-}
-
-function titleFromPrompt(messages: MessageInput[]): string {
-  const prompt = messages.find(({ role, kind }) => role === 'user' && !kind) ?? messages[0];
-  const start = (prompt?.content ?? '').trimStart().slice(0, TITLE_CHARACTERS * 4);
-  const characters = Array.from(oneLine(storable(start)));
-  if (characters.length <= TITLE_CHARACTERS) return characters.join('');
-  const shortened = characters.slice(0, TITLE_CHARACTERS - 1).join('');
-  return `${shortened.replace(/ \S{0,20}$/, '')}…`;
 }
 
 function externalIdOf(ownId: string, messages: MessageInput[]): string {
@@ -65,8 +51,8 @@ export function finishConversation(draft: ConversationDraft): ReadOutcome {
   return {
     type: 'conversation',
     conversation: {
-      externalId: externalIdOf(storable(draft.externalId ?? '').trim(), messages),
-      title: oneLine(storable(draft.title ?? '')) || titleFromPrompt(messages),
+      externalId: externalIdOf(cleanText(draft.externalId ?? '').trim(), messages),
+      title: oneLine(cleanText(draft.title ?? '')) || titleFromPrompt(messages),
       model: model ?? modelName(draft.fallbackModel) ?? null,
       createdAt: draft.createdAt ?? times[0] ?? draft.updatedAt,
       updatedAt: draft.updatedAt ?? times.at(-1),

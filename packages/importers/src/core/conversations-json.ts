@@ -3,7 +3,7 @@ import type { Fields } from './fields';
 import { filesNamed, readStart } from './files';
 import type { OpenedExport } from './importer';
 import { checkInnerZips, checkSize } from './limits';
-import { holdsRecords } from './records';
+import { holdsRecords, startsLikeJson } from './records';
 
 // The whole name must match: `shared_conversations.json` lies beside these and holds no chats.
 const CONVERSATIONS_JSON = /^conversations(-\d+)?\.jsonl?$/i;
@@ -38,8 +38,11 @@ export async function locateConversationsJson(
   return [];
 }
 
-export async function adviseIfEmpty(opened: OpenedExport): Promise<string | undefined> {
+/** For a file that has no records at all. */
+export async function adviseIfNoRecords(opened: OpenedExport): Promise<string | undefined> {
   const [file] = await candidates(opened);
-  const isEmpty = file && /^\s*\[\s*\]\s*$/.test(await readStart(file, 64));
-  return isEmpty ? 'It holds no conversations.' : undefined;
+  if (!file) return undefined;
+  const start = await readStart(file, 64);
+  if (/^\s*\[\s*\]\s*$/.test(start)) return 'It holds no conversations.';
+  return opened.isZip || startsLikeJson(start) ? undefined : 'It is neither a .zip nor plain JSON.';
 }

@@ -54,6 +54,8 @@ function guarded(file: ExportFile, pace: Pace): ExportFile {
 /** A zip is known by its first bytes: browsers save exports as `.dms` and `.dat` too. */
 export async function openExport(picked: ExportFile, pace: Pace): Promise<OpenedExport> {
   const file = guarded(picked, pace);
-  const isZip = ZIP_SIGNATURES.includes(await readStart(file, 4));
+  const start = await readStart(file, 4);
+  if (start === '') throw new DamagedExport('The file is empty. Download it again.');
+  const isZip = ZIP_SIGNATURES.includes(start);
   return { isZip, files: isZip ? await file.listZip() : [file] };
 }

@@ -1,14 +1,14 @@
+import { cleanText } from '@aforesaid/text';
 import type { ExportFile } from '../export-file';
 import type { ReadOutcome } from '../export-plan';
-import { DAMAGED, DamagedExport, unlessDamaged } from './damage';
+import { DamagedExport, unlessDamaged } from './damage';
 import { asFields, firstText, isFields, type Fields } from './fields';
 import { readStart } from './files';
 import type { JsonElement } from './json-element';
 import { splitJson } from './json-splitter';
-import { oneLine } from './markdown';
+import { shortTitle } from './title';
 
 const RECORDS_SAMPLED = 50;
-const FAILURE_TITLE_CHARACTERS = 120;
 
 export type Failure = Extract<ReadOutcome, { type: 'failed' }>;
 
@@ -16,8 +16,11 @@ export type Failure = Extract<ReadOutcome, { type: 'failed' }>;
 export type ConvertRecord = (record: Fields) => ReadOutcome | undefined;
 
 export function failure(title: string, reason: string): Failure {
-  const shortTitle = oneLine(title.slice(0, FAILURE_TITLE_CHARACTERS)).toWellFormed();
-  return { type: 'failed', title: shortTitle || 'Untitled', reason };
+  return { type: 'failed', title: cleanText(shortTitle(title)) || 'Untitled', reason };
+}
+
+export function startsLikeJson(start: string): boolean {
+  return /^\s*([[{]|$)/.test(start);
 }
 
 /**
@@ -28,16 +31,18 @@ export async function holdsRecords(
   file: ExportFile,
   test: (record: Fields) => boolean
 ): Promise<boolean> {
-  if (!/^\s*([[{]|$)/.test(await readStart(file, 64))) return false;
+  if (!startsLikeJson(await readStart(file, 64))) return false;
   const faults: string[] = [];
   let sampled = 0;
   for await (const element of splitJson(file.readText())) {
     const record = element.parse();
     if (isFields(record) && test(record)) return true;
-    if (record === undefined) faults.push(element.fault ?? DAMAGED);
+    if (record === undefined) faults.push(unreadable(element).reason);
     if (++sampled === RECORDS_SAMPLED) break;
   }
-  if (sampled > 0 && faults.length === sampled) throw new DamagedExport(faults[0]);
+  if (sampled > 0 && faults.length === sampled) {
+    throw new DamagedExport(`Its first conversation can't be read. ${faults[0]}`);
+  }
   return false;
 }
 
@@ -51,7 +56,7 @@ export async function readObject(file: ExportFile): Promise<Fields> {
 
 /** The failure for an element that can't be parsed. */
 export function unreadable(element: JsonElement): Failure {
-  return failure(element.guessTitle(), element.fault ?? 'Its part of the file is damaged.');
+  return failure(element.guessTitle(), element.fault ?? "It isn't valid JSON.");
 }
 
 /** Never throws: one broken record is one failed conversation. */

@@ -9,9 +9,10 @@ const ANY_SIGN = /[\ue200-\ue206]/;
 const SIGNS = / ?[\ue200-\ue206]+/g;
 /** The second form is a marker at the very end of an answer that was stopped. */
 const MARKER = /\ue200(\w+)(?:((?:\ue202[^\ue200\ue201]*)?)\ue201|\ue202[\w\ue202]*$)/g;
-/** Without the dagger, these brackets are ordinary Chinese and Japanese punctuation. */
-const OLD_CITATION =
-  /【[^【】†\n]{0,40}†[^【】\n]*】|(?:&#8203;)?(?:``【oaicite:\d+】``|:{1,2}contentReference\[oaicite:\d+\]\{index=\d+\})(?:&#8203;)?/g;
+/** Without the dagger or the JSON, these brackets are ordinary Chinese and Japanese punctuation. */
+const BRACKETED = /【(?:[^【】†\n]{0,40}†[^【】\n]*|\{"\w+": ?"[^【】\n]*"\})】/g;
+const UNRESOLVED_CITATION =
+  /(?:&#8203;)?(?:``【oaicite:\d+】``|::?contentReference\[oaicite:\d+\]\{index=\d+\})(?:&#8203;)?/g;
 
 function fieldText(field: string): string {
   if (/^[[{]/.test(field)) return readableList(field);
@@ -41,7 +42,8 @@ export function resolveMarkers(text: string): string {
     });
 }
 
-/** Leaves gaps for `resolveMarkers` to close. */
-export function removeOldCitations(text: string): string {
-  return text.includes('†') || text.includes('oaicite:') ? text.replace(OLD_CITATION, GAP) : text;
+/** The citations and picture requests of 2023 and 2024. `resolveMarkers` closes the gaps. */
+export function removeOldMarkers(text: string): string {
+  const rest = text.includes('oaicite:') ? text.replace(UNRESOLVED_CITATION, GAP) : text;
+  return rest.includes('【') ? rest.replace(BRACKETED, GAP) : rest;
 }

@@ -6,15 +6,12 @@ const HEADING = /\b(?:subject|title)="([^"\\]*(?:\\.[^"\\]*)*)"/;
 /** Drops the `:::` lines around drafted documents and emails, and keeps an email's subject. */
 export function unwrapWritingBlocks(text: string): string {
   if (!text.includes(':::')) return text;
-  let open = 0;
+  // Not a count of open blocks, because the model sometimes closes one twice.
+  let hasBlock = false;
   return replaceOutsideCode(text, FENCE, (fence, [name, attributes = '']) => {
-    if (name) {
-      open++;
-      const heading = HEADING.exec(attributes)?.[1]?.replaceAll('\\"', '"');
-      return heading ? `**${inlineText(heading)}**\n\n` : '';
-    }
-    if (open === 0) return fence;
-    open--;
-    return '';
+    if (!name) return hasBlock ? '' : fence;
+    hasBlock = true;
+    const heading = HEADING.exec(attributes)?.[1]?.replaceAll('\\"', '"');
+    return heading ? `**${inlineText(heading)}**\n\n` : '';
   });
 }

@@ -1,0 +1,80 @@
+import { randomBytes } from 'node:crypto';
+import type { ExportFile } from '@aforesaid/importers';
+import { expect, it } from 'vitest';
+import { blobFile } from '..';
+import { zipFile } from '../../../../test/fixtures';
+
+const MB = 1024 * 1024;
+
+async function textOf(file: ExportFile) {
+  let text = '';
+  for await (const piece of file.readText()) text += piece;
+  return text;
+}
+
+function metered(bytes: Buffer) {
+  const blob = new Blob([bytes]);
+  const meter = { bytesRead: 0 };
+  const slice = (start: number, end: number) => {
+    meter.bytesRead += end - start;
+    return blob.slice(start, end);
+  };
+  return { meter, file: blobFile('file', { size: blob.size, slice }) };
+}
+
+it('decodes characters that two pieces share, and drops a byte-order mark', async () => {
+  const text = 'é数😀'.repeat(100_000);
+  expect(await textOf(blobFile('a.json', new Blob(['\ufeff', text])))).toBe(text);
+});
+
+it.each([{ zip64: true }, { level: 0 }])('lists and reads a zip written with %j', async options => {
+  const { buffer } = await zipFile(
+    '',
+    { 'folder/': '', 'folder/数据.json': 'é'.repeat(500) },
+    options
+  );
+  const entries = await blobFile('a.zip', new Blob([buffer])).listZip();
+  expect(entries).toMatchObject([{ path: 'folder/数据.json', size: 1000 }]);
+  expect(await textOf(entries[0]!)).toBe('é'.repeat(500));
+});
+
+it('lists an entry whose name starts with a slash', async () => {
+  const { buffer } = await zipFile('', { '#chats.json': '[]' });
+  const renamed = Buffer.from(buffer.toString('latin1').replaceAll('#chats', '/chats'), 'latin1');
+  expect(await blobFile('a.zip', new Blob([renamed])).listZip()).toMatchObject([
+    { path: '/chats.json' },
+  ]);
+});
+
+it('reads little of an entry that is left early, as often as asked, and then all of it', async () => {
+  const text = randomBytes(4 * MB).toString('base64');
+  const { meter, file } = metered((await zipFile('', { 'a.txt': text }, { level: 1 })).buffer);
+  const [entry] = await file.listZip();
+  for (let turn = 0; turn < 10; turn++) {
+    meter.bytesRead = 0;
+    for await (const piece of entry!.readText()) if (piece) break;
+    expect(meter.bytesRead).toBeLessThan(2 * MB);
+  }
+  expect((await textOf(entry!)) === text).toBe(true);
+});
+
+it('opens a stored inner zip where it lies, without reading its media', async () => {
+  const inner = await zipFile(
+    '',
+    { 'film.dat': Buffer.alloc(8 * MB), 'a.json': '[1]' },
+    { level: 0 }
+  );
+  const outer = await zipFile('', { 'first.txt': 'x', 'inner.zip': inner.buffer }, { level: 0 });
+  const { meter, file } = metered(outer.buffer);
+  const [, innerZip] = await file.listZip();
+  const [, entry] = await innerZip!.listZip();
+  expect(await textOf(entry!)).toBe('[1]');
+  expect(meter.bytesRead).toBeLessThan(MB);
+});
+
+it('rejects what is no zip, and an entry that needs a password', async () => {
+  await expect(blobFile('a.zip', new Blob(['text'.repeat(50)])).listZip()).rejects.toThrow();
+  const { buffer } = await zipFile('', { 'a.json': '[]' }, { password: 'secret' });
+  const [entry] = await blobFile('a.zip', new Blob([buffer])).listZip();
+  await expect(textOf(entry!)).rejects.toThrow(/encrypted/);
+});

@@ -1,0 +1,148 @@
+import { describe, expect, it } from 'vitest';
+import { cleanAnswer } from '../text';
+import { marker } from './support/messages';
+
+const lines = (...each: string[]) => each.join('\n');
+const cite = marker('cite', 'turn0search3', 'turn0news1');
+
+describe('markers', () => {
+  it.each([
+    [`It is so. ${cite}\nNext ${cite}${cite}, and ${cite} on.`, 'It is so.\nNext, and on.'],
+    [`By ${marker('entity', '["people","Lucie Rie",0]')}.`, 'By Lucie Rie.'],
+    [`By ${marker('entity', '["people","Lucie Rie",oops')}.`, 'By Lucie Rie.'],
+    [marker('product_entity', '["turn0product1","Wheel X"]'), 'Wheel X'],
+    [marker('url', 'Docs', 'https://a.example'), '[Docs](https://a.example)'],
+    [marker('url', 'Docs', 'turn0search2'), 'Docs'],
+    [marker('video', 'Throwing a bowl', 'turn0search8'), 'Throwing a bowl'],
+    [marker('navlist', 'News', 'turn0news1,turn0news2'), 'News'],
+    [`A${marker('i', 'turn0image1')}${marker('image_group', '{"query":["pots"]}')}`, 'A'],
+    [`A ${marker('filecite', 'turn0file0', 'L1-L9')}${marker('memcite')}`, 'A'],
+    ['Said \ue203so\ue204 here\ue206.', 'Said so here.'],
+    ['Stopped. \ue200cite\ue202turn0sea', 'Stopped.'],
+    ['A stray \ue200sign keeps the rest.', 'A stray sign keeps the rest.'],
+    ['It is so【6†source】【12:3†a.pdf†L1-L4】.', 'It is so.'],
+    ['So. :contentReference[oaicite:0]{index=0}', 'So.'],
+    ['【{"image_fetch": "blue vase"}】Vase', 'Vase'],
+    ['【重要】締切', '【重要】締切'],
+  ])('%j reads as %j', (text, clean) => expect(cleanAnswer(text)).toBe(clean));
+
+  it("keeps a widget's words, without its ids and settings", () => {
+    const items = [
+      { id: 'a', label: 'Clay', note: 'two "bags"' },
+      { type: 'item', label: 'sponge' },
+    ];
+    const widget = JSON.stringify({ checklist: { list_id: 'x', mode: 'two_up', items } });
+    expect(cleanAnswer(marker('genui', widget))).toBe('- Clay · two "bags"\n- sponge');
+  });
+});
+
+describe('writing blocks', () => {
+  it("drops the fences and keeps an email's subject", () => {
+    const text = lines(
+      'Here:',
+      '',
+      ':::writing{variant="email" subject="Our \\"kiln\\""}',
+      'Dear Jo',
+      ':::',
+      '',
+      ':::contextList',
+      '- a',
+      ':::',
+      ':::',
+      'Bye'
+    );
+    expect(cleanAnswer(text)).toBe('Here:\n\n**Our "kiln"**\n\nDear Jo\n\n- a\nBye');
+  });
+
+  it.each([':::tip\nOther tools use these too.\n:::', '```md\n:::writing{id="1"}\nA\n:::\n```'])(
+    'leaves %j alone',
+    text => expect(cleanAnswer(text)).toBe(text)
+  );
+});
+
+describe('layout tags', () => {
+  it('keeps what cards say, with no indent that would read as code', () => {
+    const text = lines(
+      'Two ideas:',
+      '',
+      '<box border gap={3} background={n >= 8 ? "a" : "}"}>',
+      '  <row align=start>',
+      '    <icon name="star"/>',
+      '    <title size="lg">1. <Entity category="x" value="Raku &amp; ash"/></title>',
+      '    <badge>Easy</badge><text size="sm">Fast</text>',
+      '    It is <text weight="bold">hot</text> <Cite refs={["turn0search1"]}/>. Use List<String>.',
+      '',
+      '    - one',
+      '      - nested',
+      '  </row>',
+      '  <button onClick={() => open("x")}>See <Link url="https://a.example" title="more"/></button>',
+      '</box>',
+      '',
+      'Done.'
+    );
+    expect(cleanAnswer(text).split('\n\n')).toEqual([
+      'Two ideas:',
+      '**1. Raku & ash**',
+      'Easy',
+      'Fast',
+      'It is hot. Use List<String>.',
+      '- one\n  - nested',
+      'See [more](https://a.example)',
+      'Done.',
+    ]);
+  });
+
+  it('keeps a document whole, even one that was stopped', () => {
+    const body = '# Plan\n\n- a\n    - b\n\n<b>Dear</b> <name>';
+    expect(cleanAnswer(`<WritingBlock id="1" subject="Hi">${body}</WritingBlock>`)).toBe(
+      `**Hi**\n\n${body}`
+    );
+    expect(cleanAnswer(`<WritingBlock id="1">${body}`)).toBe(body);
+  });
+
+  it('turns tables and code blocks into Markdown', () => {
+    const row = (...cells: string[]) =>
+      `  <table-row>${cells.map(cell => `<table-cell>${cell}</table-cell>`).join('')}</table-row>`;
+    expect(
+      cleanAnswer(lines('<table>', row('', 'Cone'), row('a | b', '<text>6</text>'), '</table>'))
+    ).toBe('| | Cone |\n| --- | --- |\n| a \\| b | 6 |');
+    expect(
+      cleanAnswer('<CodeBlock language="xml">\n<row>\n  <text>a</text>\n</row>\n</CodeBlock>')
+    ).toBe('```xml\n<row>\n  <text>a</text>\n</row>\n```');
+  });
+
+  it("lists the words in a loop's data", () => {
+    const text = lines(
+      '<box>',
+      '  {#each [{name:"Bisque",icon:"fire",hint:"Go slow"},{name:"Glaze"}] as step}',
+      '    <text>{step.name}</text>',
+      '  {/each}',
+      '</box>',
+      'So \\frac{1}{2}.'
+    );
+    expect(cleanAnswer(text)).toBe('- Bisque · Go slow\n- Glaze\n\nSo \\frac{1}{2}.');
+  });
+
+  it('keeps code inside a card as it is', () => {
+    const text = lines(
+      '<box>',
+      '  ```xml',
+      '  <row>',
+      '    <text>a</text>',
+      '  </row>',
+      '  ```',
+      '</box>'
+    );
+    expect(cleanAnswer(text)).toBe('```xml\n<row>\n  <text>a</text>\n</row>\n```');
+  });
+
+  it.each([
+    'Put your <text> here, in a <row>.',
+    'Use `<box gap={3}>` and ``</box>``.',
+    '1. ```svg\n   <text x="1">a</text>\n   ```',
+    '<table><tr><td>HTML</td></tr></table> and <title>x</title>',
+    'Write <Link to="/about">About</Link> in your router.',
+    'A sheet has <row r="1"><c><v>5</v></c></row> in it.',
+    '<svg><text x="1" y="2">Label</text></svg>',
+  ])('leaves %j alone', text => expect(cleanAnswer(text)).toBe(text));
+});
