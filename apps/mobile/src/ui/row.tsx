@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 12,
   },
-  label: { flexGrow: 1 },
-  value: { textAlign: 'right' },
+  label: { flexGrow: 1, flexShrink: 0 },
+  value: { flexShrink: 0, textAlign: 'right' },
   shrinks: { flexShrink: 1, minWidth: 0 },
 });

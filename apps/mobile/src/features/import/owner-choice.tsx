@@ -14,7 +14,7 @@ export function OwnerChoice({ owners, onChoose }: OwnerChoiceProps): ReactElemen
   return (
     <>
       <Note>
-        This export holds the chats of {owners.length} people. Know yours by their titles.
+        This export holds the chats of {owners.length} people. Choose the one with your titles.
       </Note>
       <Group>
         {owners.map(owner => (

@@ -46,7 +46,7 @@ export interface ImportResult {
   warning?: string;
 }
 
-const CANCELLED = 'Cancelled';
+const CANCELLED = 'You cancelled this import';
 
 /** Takes one file from the counting pass to its last batch. It never rejects. */
 export async function runImport(request: ImportRequest): Promise<ImportResult> {

@@ -1,23 +1,11 @@
 import { SOURCE_LABELS } from '@aforesaid/contract';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
 import { useServices } from '../../services';
-import {
-  Card,
-  CARD_PADDING,
-  Icon,
-  IconTile,
-  makeStyles,
-  Note,
-  Text,
-  tint,
-  Touchable,
-  useColors,
-} from '../../ui';
+import { Card, makeStyles, tint } from '../../ui';
 import { EXPORT_GUIDES } from './export-guides';
 import { isRunning } from './import-jobs';
 import { ImportSummary } from './import-summary';
+import { Invitation } from './invitation';
 import { JobProgress } from './job-progress';
 import type { ExportSource } from './run-import';
 import { useImportJob } from './use-import-job';
@@ -63,75 +51,7 @@ export function SourceCard({ source }: { source: ExportSource }): ReactElement {
   );
 }
 
-interface InvitationProps {
-  source: ExportSource;
-  busy: boolean;
-  disabled: boolean;
-  onPress(): void;
-}
-
-function Invitation({ source, busy, disabled, onPress }: InvitationProps): ReactElement {
-  const styles = useStyles();
-  const { glyph, fileTypes, steps } = EXPORT_GUIDES[source];
-  const { muted } = useColors();
-  const name = SOURCE_LABELS[source];
-  const [showsSteps, setShowsSteps] = useState(false);
-  return (
-    <>
-      <View style={styles.line}>
-        <Touchable
-          aria-label={`Import from ${name}`}
-          disabled={disabled}
-          onPress={onPress}
-          style={styles.picker}
-        >
-          <IconTile glyph={glyph} color={source} />
-          <View style={styles.words}>
-            <Text variant="strong">{name}</Text>
-            <Note>{fileTypes}</Note>
-          </View>
-          {busy ? (
-            <ActivityIndicator aria-hidden color={muted} />
-          ) : (
-            <Icon glyph={Plus} color="muted" />
-          )}
-        </Touchable>
-        {/* Laid over the picker, since one button can't hold another. */}
-        <Touchable
-          aria-expanded={showsSteps}
-          onPress={() => setShowsSteps(!showsSteps)}
-          style={styles.help}
-        >
-          <Text variant="detail" color="primary">
-            How to export
-          </Text>
-        </Touchable>
-      </View>
-      {showsSteps && (
-        <View role="list" style={styles.steps}>
-          {steps.map((step, index) => (
-            <View key={step} role="listitem" style={styles.step}>
-              <Text variant="label" color={source}>
-                {index + 1}
-              </Text>
-              <Text variant="detail" style={styles.words}>
-                {step}
-              </Text>
-            </View>
-          ))}
-        </View>
-      )}
-    </>
-  );
-}
-
 const useStyles = makeStyles(colors => ({
   card: { gap: 12 },
   underFile: { borderColor: colors.primary, backgroundColor: tint(colors.primary) },
-  line: { margin: -CARD_PADDING, justifyContent: 'center' },
-  picker: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: CARD_PADDING },
-  words: { flex: 1 },
-  help: { position: 'absolute', end: 44, maxWidth: '32%' },
-  steps: { gap: 6, paddingTop: 12, borderTopWidth: 1, borderColor: colors.border },
-  step: { flexDirection: 'row', gap: 10 },
 }));
