@@ -45,6 +45,12 @@ function Summary({
   query: Query;
 }): ReactElement {
   const { title, source, model, createdAt, messageCount } = conversation;
+  // A local model can be named by its whole path.
+  const facts = [
+    formatModel(model).split('/').at(-1),
+    formatDate(createdAt),
+    countOf(messageCount, 'message'),
+  ];
   return (
     <View style={styles.summary}>
       <Text role="heading" variant="heading" numberOfLines={2}>
@@ -52,10 +58,8 @@ function Summary({
       </Text>
       <View style={styles.facts}>
         <SourceBadge source={source} />
-        <Text variant="detail" color="muted" numberOfLines={2} style={styles.lead}>
-          {[formatModel(model), formatDate(createdAt), countOf(messageCount, 'message')].join(
-            ' · '
-          )}
+        <Text variant="detail" color="muted" style={styles.lead}>
+          {facts.join(' · ')}
         </Text>
       </View>
     </View>

@@ -16,12 +16,20 @@ export class Marker {
   }
 
   mark(spans: Span[]): Span[] {
-    const text = textOf(spans);
-    const marks = findMarks(text, this.query).map(([start, end]) => {
-      const mark = this.matches.push(text.slice(start, end)) - 1;
-      return { start, end, look: { mark } };
-    });
-    return overlay(spans, marks);
+    const ranges = findMarks(textOf(spans), this.query);
+    const marked = overlay(
+      spans,
+      ranges.map(([start, end], mark) => ({ start, end, look: { mark } }))
+    );
+    // Numbered afterwards, because all the matches in one formula become one.
+    let previous: number | undefined;
+    for (const span of marked.filter(({ mark }) => mark !== undefined)) {
+      if (span.mark !== previous) this.matches.push('');
+      previous = span.mark;
+      span.mark = this.matches.length - 1;
+      this.matches[span.mark] += span.text;
+    }
+    return marked;
   }
 
   text(spans: Span[]): TextBlock {

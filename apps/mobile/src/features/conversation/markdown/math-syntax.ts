@@ -9,26 +9,28 @@ export interface MathToken {
 
 const DISPLAY = String.raw`\$\$((?:\\[^]|[^\\$])+)\$\$(?!\$)|\\\[((?:\\[^[\]]|[^\\])+)\\\]`;
 const PARENTHESES = String.raw`\\\(((?:\\[^()]|[^\\])+)\\\)`;
-// A closing dollar is never the start of a price or of a shell variable.
-const DOLLARS = String.raw`\$((?:\\.|[^\\$\n\x60])+)\$(?![\w{$(])`;
+// A closing dollar never starts a price or a shell variable, but $n$th and H$_2$O are maths.
+const DOLLARS = String.raw`\$((?:\\.|[^\\$\n\x60])+)\$(?:(?![\w{$(])|(?=th\b)|(?<=[_^]\d\$))`;
 
 const BLOCK_FORMULA = new RegExp(String.raw`^ *(?:${DISPLAY})[ \t]*(?:\n|$)`);
 const BLOCK_FORMULA_AHEAD = new RegExp(String.raw`\n *(?:${DISPLAY})[ \t]*(?:\n|$)`);
 const FORMULA = new RegExp(`^(?:${DISPLAY}|${PARENTHESES}|${DOLLARS})`);
 const EVERY_FORMULA = new RegExp(`${DISPLAY}|${PARENTHESES}|${DOLLARS}`, 'g');
 
-const TEX_SIGN = /\\[a-zA-Z]|[=^]|[^\\]_/;
-const PROSE = /(^|\s)[a-z]{2,}(\s|$)|[^\P{L}a-zα-ω]|\*\*|^[^a-z\dα-ω]*$|[-/(,]$/iu;
+const TEX_SIGN = /\\[a-zA-Z]|[=^]|(?<!\\)_/;
+const SPACED_WORD = /\s([a-z]{3,}|to|or)(\s|$)|^[a-z]{3,}\s/i;
+const NOT_ALGEBRA = /[^\P{L}a-zα-ω]|\*\*|^[^a-z\dα-ω]*$|[-/(,]$/iu;
 
 /** Dollars also stand round prices, and `\[` is also how Markdown escapes a bracket. */
 function isFormula(raw: string, tex: string): boolean {
   if (raw.startsWith('\\(')) return true;
   if (raw.startsWith('\\[')) return TEX_SIGN.test(tex) || /^\s+\S/.test(tex);
-  if (raw.startsWith('$$')) return TEX_SIGN.test(tex) || !PROSE.test(tex);
+  const isAlgebra = !SPACED_WORD.test(tex) && !NOT_ALGEBRA.test(tex);
+  if (raw.startsWith('$$')) return TEX_SIGN.test(tex) || isAlgebra;
 
   const isPadded = tex.startsWith(' ');
   if (isPadded !== tex.endsWith(' ')) return false;
-  return TEX_SIGN.test(tex) || (isPadded ? /^ [a-z](\(\w\))? $/i.test(tex) : !PROSE.test(tex));
+  return TEX_SIGN.test(tex) || (isPadded ? /^ [a-z](\(\w\))? $/i.test(tex) : isAlgebra);
 }
 
 function readFormula(pattern: RegExp, source: string): MathToken | undefined {

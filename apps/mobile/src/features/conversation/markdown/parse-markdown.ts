@@ -7,19 +7,19 @@ import { known, lex, type ChatToken } from './lexer';
 import type { Marker } from './marker';
 import { parseTyped } from './parse-typed';
 
-// Past these, a block is shown as it was typed.
+/** Deeper lists and quotes are shown as typed: indenting them would leave no room for text. */
 const MAX_DEPTH = 6;
-const MAX_CELLS = 1000;
-
 const BULLETS = ['•', '◦'];
 
 export function parseMarkdown(source: string, marker: Marker, links: Links = {}): Block[] {
-  return toBlocks(lex(source, links), marker, 0);
+  const tokens = lex(source, links);
+  return tokens ? toBlocks(tokens, marker, 0) : parseTyped(source, marker);
 }
 
 function toBlocks(tokens: ChatToken[], marker: Marker, depth: number): Block[] {
   return tokens.flatMap((token): Block | Block[] => {
-    if (isUnwieldy(token, depth)) return parseTyped(token.raw, marker);
+    const nests = token.type === 'list' || token.type === 'blockquote';
+    if (nests && depth >= MAX_DEPTH) return parseTyped(token.raw, marker);
     switch (token.type) {
       case 'paragraph':
       case 'text':
@@ -57,11 +57,6 @@ function toBlocks(tokens: ChatToken[], marker: Marker, depth: number): Block[] {
         return parseTyped(token.raw, marker);
     }
   });
-}
-
-function isUnwieldy(token: ChatToken, depth: number): boolean {
-  if (token.type === 'table') return token.header.length * (token.rows.length + 1) > MAX_CELLS;
-  return depth >= MAX_DEPTH && (token.type === 'list' || token.type === 'blockquote');
 }
 
 function toList(list: Tokens.List, marker: Marker, depth: number): ListBlock {

@@ -1,5 +1,5 @@
 import { useContext, type ReactElement } from 'react';
-import { Text, type StyleProp, type TextStyle } from 'react-native';
+import { Text, type GestureResponderEvent, type StyleProp, type TextStyle } from 'react-native';
 import { useServices } from '../../../services';
 import { FONTS, makeStyles, tint, useColors, useToast } from '../../../ui';
 import { CurrentMarkContext, MatchAnchor } from '../matches/match-anchor';
@@ -58,10 +58,22 @@ function Link({ href, text, style, testID }: LinkProps): ReactElement {
   const color = useColors()[useContext(InkContext).link];
   const { platform } = useServices();
   const showToast = useToast();
-  const open = () =>
+  // In a browser these make a real link, with its address on hover and Enter to open it.
+  const anchor = { href, hrefAttrs: { rel: 'noreferrer' } };
+
+  function open(event: GestureResponderEvent): void {
+    event.preventDefault();
     platform.openLink(href).catch(() => showToast({ message: "Couldn't open this link." }));
+  }
+
   return (
-    <Text role="link" onPress={open} style={[styles.underlined, { color }, style]} testID={testID}>
+    <Text
+      {...anchor}
+      role="link"
+      onPress={open}
+      style={[styles.underlined, { color }, style]}
+      testID={testID}
+    >
       {text}
     </Text>
   );
@@ -75,7 +87,6 @@ const useStyles = makeStyles(colors => ({
   code: {
     fontFamily: FONTS.code,
     fontSize: 13,
-    fontVariant: ['no-contextual'],
     backgroundColor: tint(colors.text),
   },
   marked: {

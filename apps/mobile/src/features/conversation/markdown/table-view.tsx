@@ -6,15 +6,15 @@ import { columnWidths } from './column-widths';
 import { SideScroll } from './side-scroll';
 import { TextView } from './text-view';
 
-const CHARACTER_WIDTH = 8.4;
-const CELL_PADDING = 10;
+const FONT_SIZE = 13;
+const CELL_PADDING = 8;
 
 export function TableView({ block }: { block: TableBlock }): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const columns = columnWidths(block).map(({ least, wanted }) => ({
-    width: Math.ceil((least + 0.5) * CHARACTER_WIDTH * fontScale) + 2 * CELL_PADDING,
-    flexGrow: wanted - least + 1,
+    width: Math.ceil(least * FONT_SIZE * fontScale) + 2 * CELL_PADDING,
+    flexGrow: wanted,
   }));
   const alignments = block.align.map(textAlign => textAlign && { textAlign });
 
@@ -57,5 +57,5 @@ const useStyles = makeStyles(colors => ({
   reversedRow: { flexDirection: 'row-reverse' },
   divided: { borderTopWidth: 1, borderColor: colors.border },
   cell: { paddingHorizontal: CELL_PADDING, paddingVertical: 7 },
-  text: { fontSize: 13, lineHeight: 19 },
+  text: { fontSize: FONT_SIZE, lineHeight: 19 },
 }));

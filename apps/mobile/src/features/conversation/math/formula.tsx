@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useContext, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { makeStyles, Text, useColors } from '../../../ui';
 import { inTurn } from '../in-turn';
@@ -27,7 +27,11 @@ export function InlineFormula({ span }: FormulaProps): ReactElement {
   const height = (drawing.height - Math.min(drawing.depth, MAX_HANG_EM)) * em;
   return (
     <View style={[styles.inline, { width: drawing.width * em, height }]}>
-      <Picture span={span} svg={drawing.svg} width="100%" height={drawing.height * em} />
+      <Picture
+        span={span}
+        svg={drawing.svg}
+        style={[styles.hanging, { height: drawing.height * em }]}
+      />
     </View>
   );
 }
@@ -45,8 +49,7 @@ export function DisplayFormula({ span }: FormulaProps): ReactElement {
           <Picture
             span={span}
             svg={drawing.svg}
-            width={drawing.width * em}
-            height={Math.ceil(drawing.height * em)}
+            style={{ width: drawing.width * em, height: Math.ceil(drawing.height * em) }}
           />
         </SideScroll>
       ) : (
@@ -69,11 +72,10 @@ function useDrawing({ text, math }: Span): Drawing | null | undefined {
 
 interface PictureProps extends FormulaProps {
   svg: string;
-  width: number | '100%';
-  height: number;
+  style: StyleProp<ViewStyle>;
 }
 
-function Picture({ span, svg, width, height }: PictureProps): ReactElement {
+function Picture({ span, svg, style }: PictureProps): ReactElement {
   const styles = useStyles();
   const { text } = useColors();
   return (
@@ -81,7 +83,7 @@ function Picture({ span, svg, width, height }: PictureProps): ReactElement {
       accessible
       role="img"
       aria-label={span.text}
-      style={[{ width, height }, span.mark !== undefined && styles.marked]}
+      style={[style, span.mark !== undefined && styles.marked]}
     >
       <SvgXml xml={svg} width="100%" height="100%" color={text} />
     </View>
@@ -100,6 +102,7 @@ function Source({ span }: FormulaProps): ReactElement {
 
 const useStyles = makeStyles(colors => ({
   inline: { maxWidth: '100%' },
+  hanging: { position: 'absolute', top: 0, left: 0, right: 0 },
   display: { alignItems: 'center', paddingVertical: 4 },
   marked: { backgroundColor: colors.match, borderRadius: 3 },
 }));

@@ -30,7 +30,7 @@ export function Bubble({ ref, row, isOutlined, children }: BubbleProps): ReactEl
         isFirst && styles.top,
         isLast && styles.bottom,
         !(isFirst && isLast) && styles.wide,
-        isOutlined && styles.outlined,
+        isOutlined && (type === 'prompt' ? styles.outlinedPrompt : styles.outlined),
       ]}
     >
       {children}
@@ -69,4 +69,5 @@ const useStyles = makeStyles(colors => ({
   aside: { backgroundColor: colors.surface, borderColor: colors.raised },
   wide: { width: '100%' },
   outlined: { borderColor: colors.primary },
+  outlinedPrompt: { borderColor: colors.text },
 }));

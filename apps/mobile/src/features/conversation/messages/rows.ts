@@ -60,7 +60,7 @@ export function toRows(message: Message): MessageRows {
     return { ordinal, pieces, open: [fold(true), ...pieces], closed: [fold(false)] };
   }
   if (type === 'prompt' && !fits(content, LONG_PROMPT)) {
-    const preview = [`${content.slice(0, firstCut(content, PREVIEW))}…`].map(toRow);
+    const preview = [`${content.slice(0, firstCut(content, PREVIEW)).trimEnd()}…`].map(toRow);
     const open = pieces.map((row): Row => (row.isLast ? { ...row, toggle: 'Show less' } : row));
     return { ordinal, pieces, open, closed: preview.map(row => ({ ...row, toggle: 'Show more' })) };
   }

@@ -11,6 +11,7 @@ const USUAL: TextSize = { characters: 1200, lines: 30 };
 const LARGEST: TextSize = { characters: 4000, lines: 80 };
 
 const BLOCK_START = /(?<=\n\n)(?=\S)/;
+const CONTINUES_LIST_ITEM = /^\n*[ \t]/;
 const TABLE_HEADER = /^\|.{1,500}\n\|[ :|-]{1,500}\n/m;
 
 /**
@@ -19,22 +20,39 @@ const TABLE_HEADER = /^\|.{1,500}\n\|[ :|-]{1,500}\n/m;
  */
 export function splitMessage(content: string): Piece[] {
   const text = content.replace(/\r\n?/g, '\n');
-  if (fits(text, USUAL)) return [text];
+  return fits(text, USUAL) ? [text] : pack(splitAtFences(text).flatMap(toBlocks));
+}
 
+function pack(blocks: Piece[]): Piece[] {
   const pieces: Piece[] = [];
-  for (const block of splitAtFences(text).flatMap(toBlocks)) {
+  let lines = 0;
+  for (const block of blocks) {
+    if (typeof block !== 'string') {
+      pieces.push(block);
+      continue;
+    }
     const last = pieces.at(-1);
-    if (typeof block !== 'string') pieces.push(block);
-    else if (typeof last === 'string' && canJoin(last, block))
+    const room = CONTINUES_LIST_ITEM.test(block) ? LARGEST : USUAL;
+    const added = countLineEnds(block);
+    if (
+      typeof last === 'string' &&
+      last.length + block.length <= room.characters &&
+      lines + added <= room.lines
+    ) {
       pieces[pieces.length - 1] = last + block;
-    else if (block.trim()) pieces.push(block);
+      lines += added;
+    } else if (block.trim()) {
+      pieces.push(block);
+      lines = added;
+    }
   }
   return pieces.length > 0 ? pieces : [''];
 }
 
-function canJoin(piece: string, block: string): boolean {
-  const continuesListItem = /^\n*[ \t]/.test(block);
-  return fits(piece + block, continuesListItem ? LARGEST : USUAL);
+function countLineEnds(text: string): number {
+  let count = 0;
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) count++;
+  return count;
 }
 
 function toBlocks({ source, fenced }: Segment): Piece[] {
