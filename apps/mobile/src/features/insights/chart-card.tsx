@@ -16,7 +16,7 @@ interface ChartCardProps {
 
 export function ChartCard({ title, caption, children }: ChartCardProps): ReactElement {
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.header}>
         <Text role="heading" aria-level={2} variant="strong">
           {title}
@@ -33,6 +33,8 @@ export function ChartCard({ title, caption, children }: ChartCardProps): ReactEl
 }
 
 const styles = StyleSheet.create({
+  // Two cards share a line where there is room.
+  card: { flexGrow: 1, flexShrink: 1, width: 300 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,6 +3,7 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../api/session-provider';
 import { describeError } from '../../lib/describe-error';
 import { deviceTimeZone } from '../../lib/format';
@@ -53,9 +54,11 @@ function Figures({ insights }: { insights: Insights }): ReactElement {
   return (
     <>
       <Totals {...insights.totals} />
-      <MonthChart months={insights.months} onSearch={openSearch} />
-      <SourceChart sources={insights.sources} onSearch={openSearch} />
-      <TopModels models={insights.models} onSearch={openSearch} />
+      <View style={styles.charts}>
+        <MonthChart months={insights.months} onSearch={openSearch} />
+        <SourceChart sources={insights.sources} onSearch={openSearch} />
+        <TopModels models={insights.models} onSearch={openSearch} />
+      </View>
     </>
   );
 }
@@ -75,3 +78,5 @@ function NoData(): ReactElement {
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ charts: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 } });

@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { countOf, formatCount } from '../../lib/format';
-import { Text, Touchable, useColors, useIsWide } from '../../ui';
+import { Text, Touchable, useColors } from '../../ui';
 import { ChartCard, type ChartProps } from './chart-card';
 import { describeMonth } from './months';
 
-const HEIGHT = 104;
+const HEIGHT = 128;
 const EMPTY_BAR = 3;
 const SHORTEST_BAR = 6;
 
@@ -15,7 +15,6 @@ export function MonthChart({
   months,
   onSearch,
 }: ChartProps & Pick<Insights, 'months'>): ReactElement {
-  const isWide = useIsWide();
   const [pointedAt, setPointedAt] = useState<string | null>(null);
   const most = Math.max(1, ...months.map(({ count }) => count));
   const featured =
@@ -47,7 +46,7 @@ export function MonthChart({
             >
               <Bar fraction={count / most} isFeatured={month === featured?.month} />
               <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5} style={styles.name}>
-                {name.slice(0, isWide ? 3 : 1)}
+                {name.charAt(0)}
               </Text>
             </Touchable>
           );
@@ -76,7 +75,13 @@ function Bar({ fraction, isFeatured }: { fraction: number; isFeatured: boolean }
 }
 
 const styles = StyleSheet.create({
-  bars: { flexDirection: 'row', marginTop: 10, marginHorizontal: -3 },
+  bars: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    marginTop: 10,
+    marginHorizontal: -3,
+  },
   // Twelve thumbs don't fit across a phone, so each bar's target is its whole column.
   column: { flex: 1, minWidth: 0, gap: 4 },
   name: { textAlign: 'center', fontWeight: '400' },

@@ -45,7 +45,7 @@ function Donut({ sources, onSearch }: SourceChartProps): ReactElement {
   const slices = donutSlices(sources.map(({ count }) => count));
   return (
     <View aria-hidden testID="donut" style={styles.donut}>
-      <Svg width={SIZE} height={SIZE} viewBox={`${-DONUT_RADIUS} ${-DONUT_RADIUS} ${SIZE} ${SIZE}`}>
+      <Svg width="100%" height="100%" viewBox={`${-DONUT_RADIUS} ${-DONUT_RADIUS} ${SIZE} ${SIZE}`}>
         {sources.map(({ source }, index) => (
           <Path
             key={source}
@@ -63,7 +63,7 @@ function Donut({ sources, onSearch }: SourceChartProps): ReactElement {
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 20 },
-  donut: { marginVertical: 8 },
+  donut: { width: '42%', maxWidth: 150, aspectRatio: 1, marginVertical: 8 },
   legend: { flexGrow: 1 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   dot: { width: 9, height: 9, borderRadius: RADIUS.pill },

@@ -2,6 +2,7 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { TabParams } from '../../navigation/routes';
 import { Button, EmptyState, ErrorState, LoadingState } from '../../ui';
 import { hasFilters, NO_FILTERS } from './search-params';
@@ -52,26 +53,29 @@ function NoMatches({ route: { params, change }, suggestion }: NoMatchesProps): R
   if (mayBeEmpty && models.isFetching) return <LoadingState label="Loading results" />;
   if (mayBeEmpty && models.isSuccess) return <EmptyArchive />;
 
+  // The plain View keeps this at the top, where the keyboard doesn't cover it.
   return (
-    <EmptyState
-      glyph={SearchX}
-      title="No matches"
-      message={
-        isFiltered ? 'Nothing fits this search and its filters.' : 'Try fewer or other words.'
-      }
-    >
-      {suggestion !== null && (
+    <View>
+      <EmptyState
+        glyph={SearchX}
+        title="No matches"
+        message={
+          isFiltered ? 'Nothing fits this search and its filters.' : 'Try fewer or other words.'
+        }
+      >
+        {suggestion !== null && (
+          <Button
+            variant="link"
+            label={`Did you mean ${suggestion}?`}
+            onPress={() => change({ q: suggestion })}
+          />
+        )}
         <Button
-          variant="link"
-          label={`Did you mean ${suggestion}?`}
-          onPress={() => change({ q: suggestion })}
+          variant="secondary"
+          label="Clear filters"
+          onPress={() => change(isFiltered ? NO_FILTERS : { q: undefined })}
         />
-      )}
-      <Button
-        variant="secondary"
-        label="Clear filters"
-        onPress={() => change(isFiltered ? NO_FILTERS : { q: undefined })}
-      />
-    </EmptyState>
+      </EmptyState>
+    </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { SearchResult } from '@aforesaid/contract';
 import { CommonActions, useNavigationState } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
+import { Keyboard } from 'react-native';
 import type {
   ConversationParams,
   SearchParams,
@@ -36,13 +37,15 @@ export function useSearchRoute({
   }
 
   const open = useCallback(
-    ({ conversationId, ordinal }: SearchResult, query: string) =>
+    ({ conversationId, ordinal }: SearchResult, query: string) => {
+      Keyboard.dismiss();
       navigation.navigate('Conversation', {
         ...params,
         q: query || undefined,
         id: conversationId,
         at: ordinal ?? undefined,
-      }),
+      });
+    },
     [navigation, params]
   );
 
