@@ -1,5 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { connectionConfig, withConnection } from '@aforesaid/server/db/connection';
+import {
+  connectionConfig,
+  databaseUrlSchema,
+  withConnection,
+} from '@aforesaid/server/db/connection';
 import { migrate } from '@aforesaid/server/db/migrate';
 import { SetupError } from '@aforesaid/server/setup-error';
 
@@ -7,6 +11,7 @@ const DEV_DATABASE = 'aforesaid_dev';
 const LOCAL_SERVER = 'postgres:///postgres';
 const SET_ADDRESS = 'export DATABASE_URL=postgres://USER:PASSWORD@localhost:5432/postgres';
 
+const NOT_LISTENING = ['ECONNREFUSED', 'ENOENT'];
 const NO_SUCH_ROLE = '28000';
 const NO_SUCH_DATABASE = '3D000';
 const NOT_PERMITTED = '42501';
@@ -19,12 +24,19 @@ export interface ThrowawayDatabase {
   drop(): Promise<void>;
 }
 
-const serverUrl = (): string => process.env.DATABASE_URL?.trim() || LOCAL_SERVER;
+function serverUrl(): string {
+  const { data, error } = databaseUrlSchema.safeParse(
+    process.env.DATABASE_URL?.trim() || LOCAL_SERVER
+  );
+  if (data) return data;
+  throw new SetupError(`DATABASE_URL: ${error?.issues[0]?.message}\n\n  ${SET_ADDRESS}\n`);
+}
+
 const causeOf = (error: unknown) => ((error as Error).cause ?? error) as NodeJS.ErrnoException;
 const codeOf = (error: unknown): string | undefined => causeOf(error).code;
 
 /** The address of another database on the same server. `URL` refuses some that psql accepts. */
-function urlOf(database: string, role?: string): string {
+export function databaseUrlOf(database: string, role?: string): string {
   const [, origin, query] = /^(\w+:\/\/[^/?]*)[^?]*(.*)$/.exec(serverUrl()) ?? [];
   const parameters = new URLSearchParams(query);
   if (role) parameters.set('options', `--role=${role}`);
@@ -41,7 +53,7 @@ function remedyFor(error: unknown): string {
     return `${asAdmin('psql')} -c 'ALTER ROLE "${user}" SUPERUSER'`;
   if (serverUrl() !== LOCAL_SERVER) return SET_ADDRESS;
   if (codeOf(error) === NO_SUCH_ROLE) return `${asAdmin('createuser')} -s ${user}`;
-  if (codeOf(error) !== 'ECONNREFUSED') return SET_ADDRESS;
+  if (!NOT_LISTENING.includes(codeOf(error) ?? '')) return SET_ADDRESS;
   return isLinux ? 'sudo service postgresql start' : 'brew services start postgresql';
 }
 
@@ -51,7 +63,7 @@ async function administer(sql: string): Promise<void> {
   try {
     await runOn(serverUrl()).catch((error: unknown) => {
       if (codeOf(error) !== NO_SUCH_DATABASE) throw error;
-      return runOn(urlOf('postgres'));
+      return runOn(databaseUrlOf('postgres'));
     });
   } catch (error) {
     if (codeOf(error) === ALREADY_EXISTS) return;
@@ -65,7 +77,7 @@ async function administer(sql: string): Promise<void> {
 async function createDatabase(name: string, owner?: string): Promise<string> {
   const ownership = owner ? `OWNER ${owner}` : '';
   await administer(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8' ${ownership}`);
-  return urlOf(name, owner);
+  return databaseUrlOf(name, owner);
 }
 
 /** Makes and migrates the development database, beside the one that DATABASE_URL names. */

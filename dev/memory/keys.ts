@@ -1,11 +1,5 @@
-import {
-  ApiError,
-  keyLabelSchema,
-  LIMITS,
-  type ApiKey,
-  type ArchiveApi,
-} from '@aforesaid/contract';
-import { find, type MemoryArchive } from './memory-archive';
+import { keyLabelSchema, LIMITS, type ApiKey, type ArchiveApi } from '@aforesaid/contract';
+import { checked, find, type MemoryArchive } from './memory-archive';
 
 type KeyCalls = Pick<ArchiveApi, 'listKeys' | 'createKey' | 'revokeKey'>;
 
@@ -15,8 +9,7 @@ export function keyCalls({ keys }: MemoryArchive): KeyCalls {
     listKeys: async () => [...keys.values()].reverse(),
 
     async createKey(typed) {
-      const { data: label, error } = keyLabelSchema.safeParse(typed);
-      if (error) throw new ApiError(422, 'invalid_request', error.issues[0]?.message ?? '');
+      const label = checked(keyLabelSchema, typed, 422);
       const key = `af_${crypto.randomUUID().replaceAll('-', '')}`;
       const created: ApiKey = {
         id: crypto.randomUUID(),

@@ -1,6 +1,6 @@
 import {
-  ApiError,
   LIMITS,
+  searchRequestSchema,
   UNKNOWN_MODEL,
   type SearchPage,
   type SearchRequest,
@@ -8,6 +8,7 @@ import {
 } from '@aforesaid/contract';
 import type { Stored } from '@aforesaid/server/conversations/read';
 import { isPrompt } from '@aforesaid/server/conversations/turns';
+import { toFilters, type Filters } from '@aforesaid/server/search/querying/filters';
 import {
   cutSnippet,
   matchConversation,
@@ -15,7 +16,8 @@ import {
   type ConversationMatch,
   type Query,
 } from '@aforesaid/text';
-import { DateTime } from 'luxon';
+import { z } from 'zod';
+import { checked } from './memory-archive';
 
 interface Found extends ConversationMatch {
   conversation: Stored;
@@ -23,14 +25,15 @@ interface Found extends ConversationMatch {
 
 const UNSEARCHED: ConversationMatch = { together: true, ordinal: null, matchCount: 0 };
 
-function passesFilters(conversation: Stored, request: SearchRequest): boolean {
-  const { source = [], model = [], from, to, tz } = request;
-  const day = DateTime.fromISO(conversation.createdAt, { zone: tz || 'UTC' }).toISODate() ?? '';
+const cursorSchema = z.coerce.number().int().min(0).default(0);
+
+function passes({ source, model, createdAt }: Stored, filters: Filters): boolean {
+  const [sources, models, from, before] = filters;
   return (
-    (source.length === 0 || source.includes(conversation.source)) &&
-    (model.length === 0 || model.includes(conversation.model ?? UNKNOWN_MODEL)) &&
-    (!from || day >= from) &&
-    (!to || day <= to)
+    (!sources || sources.includes(source)) &&
+    (!models || models.includes(model ?? UNKNOWN_MODEL)) &&
+    (!from || new Date(createdAt) >= from) &&
+    (!before || new Date(createdAt) < before)
   );
 }
 
@@ -51,15 +54,13 @@ function toResult({ conversation, ordinal, matchCount }: Found, query: Query): S
 
 /** Finds what the server would by reading everything, and ranks more simply. */
 export function searchAll(conversations: Stored[], request: SearchRequest): SearchPage {
-  const q = request.q?.trim() ?? '';
-  const start = Number(request.cursor ?? 0);
-  if ([...q].length > LIMITS.queryCharacters || !(start >= 0)) {
-    throw new ApiError(400, 'invalid_request', 'The query is too long, or the cursor is wrong.');
-  }
-
+  const search = checked(searchRequestSchema, request, 400);
+  const start = checked(cursorSchema, search.cursor, 400);
+  const filters = toFilters(search);
+  const { q } = search;
   const query = parseQuery(q);
   const found = conversations
-    .filter(conversation => passesFilters(conversation, request))
+    .filter(conversation => passes(conversation, filters))
     .flatMap(conversation => {
       const contents = conversation.messages.map(({ content }) => content);
       const match = q ? matchConversation({ ...conversation, contents }, query) : UNSEARCHED;

@@ -27,8 +27,8 @@ async function main(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     // The process ends by itself once mail that is on its way has gone out.
     process.on(signal, () => {
-      log.info({ signal }, 'stopping');
       void server.close();
+      log.info({ signal }, 'stopping');
     });
   }
   log.info({ url: server.url, publicUrl: config.publicUrl }, 'listening');

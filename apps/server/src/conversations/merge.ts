@@ -23,6 +23,14 @@ function isSubsequence(part: CleanMessage[], whole: CleanMessage[]): boolean {
   return found === part.length;
 }
 
+/** Claude blanks the text of a deleted chat, but may leave its uploads and their "[File: …]". */
+function isOnlyUploads(messages: CleanMessage[]): boolean {
+  return messages.every(
+    ({ role, kind, content }) =>
+      role === 'user' && (kind === 'attachment' || /^\[.*\]$/s.test(content))
+  );
+}
+
 /** The stored turns from before the copy's first prompt, which Google has since expired. */
 function expiredTurns(stored: Turn[], incoming: Turn[]): Turn[] {
   const first = incoming[1];
@@ -67,7 +75,9 @@ export function mergeCopy(
 ): Archived | null {
   if (copy.messages.length === 0) return null;
   if (!stored) return withDefaults(copy, now);
+  if (isOnlyUploads(copy.messages) && !isOnlyUploads(stored.messages)) return null;
 
+  // Unless both state a time, neither is known to be newer.
   const updatedAt = (stored.isUpdatedAtStated ? copy.updatedAt : null) ?? stored.updatedAt;
   if (updatedAt < stored.updatedAt) return null;
 

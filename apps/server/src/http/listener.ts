@@ -15,6 +15,7 @@ export interface Listener {
 }
 
 const SHUTDOWN_GRACE_MS = 25_000;
+const DISCARD_MS = 120_000;
 /** Longer than proxies keep an idle connection, so that they never reuse one that is closing. */
 const KEEP_ALIVE_MS = 65_000;
 /** Ends a download that nobody is reading. Longer than any route's own time limit. */
@@ -29,6 +30,20 @@ function createServer(tls: Config['tls']): http.Server {
   }
 }
 
+/**
+ * Browsers finish sending before they read the reply. The adapter's own clean-up hangs up after
+ * half a second, which on a slow link would turn a 401, 413 or 429 into a network error.
+ */
+function discardRefusedUpload(request: http.IncomingMessage, response: http.ServerResponse): void {
+  response.once('finish', () => {
+    if (request.readableEnded) return;
+    request.removeAllListeners('data').resume();
+    if (request.complete) return;
+    const giveUp = setTimeout(() => request.destroy(), DISCARD_MS).unref();
+    request.once('end', () => clearTimeout(giveUp));
+  });
+}
+
 async function drain(server: http.Server): Promise<void> {
   // `close` ends only the connections that are idle at that moment.
   const closeIdle = setInterval(() => server.closeIdleConnections(), 50);
@@ -38,11 +53,15 @@ async function drain(server: http.Server): Promise<void> {
   clearTimeout(giveUp);
 }
 
-export async function listen(app: Router, { host, port, tls }: Config): Promise<Listener> {
+export async function listen(
+  app: Router,
+  { host, port, tls }: Pick<Config, 'host' | 'port' | 'tls'>
+): Promise<Listener> {
   const server = createServer(tls);
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   server.timeout = SILENCE_MS;
-  server.on('request', getRequestListener(app.fetch));
+  server.on('request', discardRefusedUpload);
+  server.on('request', getRequestListener(app.fetch, { autoCleanupIncoming: false }));
   await once(server.listen(port, host), 'listening').catch((error: Error) => {
     throw new SetupError(`Check HOST and PORT: ${error.message}`);
   });

@@ -1,11 +1,10 @@
-import { insightsSchema, modelListSchema } from '@aforesaid/contract';
+import { insightsSchema, modelListSchema, timeZoneSchema } from '@aforesaid/contract';
 import { z } from 'zod';
 import { jsonReply } from '../http/openapi';
 import { createRouter, userRoute, type Router } from '../http/router';
 import type { Services } from '../services';
 import { countGroups, countMonths } from './counts';
 import { rankModels, recentMonths, summarize } from './summarize';
-import { timeZoneSchema } from './time-zone';
 
 const models = userRoute({
   method: 'get',

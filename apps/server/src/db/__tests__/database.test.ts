@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { databaseUrlOf } from '../../../../../dev/database';
 import { gate } from '../../__tests__/support/gate';
 import { startTestServer, type TestServer } from '../../__tests__/support/test-server';
+import { createLogger } from '../../log';
+import { withConnection } from '../connection';
 import type { Transaction, TransactionOptions } from '../database';
 import { countUse } from '../rate-counts';
 import { sweepExpired } from '../sweep';
@@ -9,7 +12,7 @@ import { sweepExpired } from '../sweep';
 let server: TestServer;
 let userId: string;
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ log: createLogger('silent') });
   userId = (await server.signIn()).user.id;
 });
 afterAll(() => server.close());
@@ -62,6 +65,22 @@ describe('a transaction', () => {
     await expect(cut).rejects.toMatchObject({ status: 503, code: 'unavailable' });
     expect(await renamed()).toEqual([]);
   });
+});
+
+it('/health fails while the database is away, and recovers with it', async () => {
+  const [{ name }] = await server.sql('SELECT current_database() AS name');
+  const administer = (sql: string) =>
+    withConnection(databaseUrlOf('postgres'), client => client.query(sql));
+
+  await administer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  await administer(
+    `SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = '${name}'`
+  );
+  const whileAway = await server.request('GET', '/health');
+  await administer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
+
+  expect(whileAway).toMatchObject({ status: 503, body: { error: { code: 'unavailable' } } });
+  expect((await server.request('GET', '/health')).body).toEqual({ status: 'ok' });
 });
 
 describe('fairness', () => {

@@ -68,12 +68,10 @@ export class PassageWriter {
   }
 
   private closePassage(): void {
+    const lexemes = this.words.map(({ id, text }) => `${toLexeme(text)}:${this.positions[id]}`);
+    for (const { id } of this.words) this.counts[id] = 0;
     // Never empty, because PostgreSQL splits an empty list of lines into no line at all.
-    let vector = ' ';
-    for (const { id, text } of this.words) {
-      vector += `${toLexeme(text)}:${this.positions[id]} `;
-      this.counts[id] = 0;
-    }
+    const vector = lexemes.join(' ') || ' ';
     this.passages.push({ start: this.start, vector });
     this.words = [];
     this.tokens = [];
