@@ -109,7 +109,12 @@ export default defineConfig(
     ignores: TESTS,
     rules: { 'no-console': 'error' },
   },
-  { files: ['packages/*/src/**', 'apps/mobile/src/**'], ignores: TESTS, rules: hermesRules },
+  {
+    files: ['packages/*/src/**', 'apps/mobile/src/**'],
+    // blob-file runs only in browsers and Node.
+    ignores: [...TESTS, 'packages/blob-file/**'],
+    rules: hermesRules,
+  },
   restrictImports(['packages/*/src/**'], noApps('server', 'web', 'connector', 'mobile'), noNode),
   restrictImports(['apps/server/**'], noApps('web', 'connector', 'mobile')),
   restrictImports(['apps/connector/**'], noApps('server', 'web', 'mobile')),

@@ -1,16 +1,19 @@
-import { confirm, createKey, importFile, listed, openTab } from './browser/manage-pages';
-import {
-  button,
-  chat,
-  eventually,
-  offlineBanner,
-  queryField,
-  result,
-  storedText,
-  titles,
-} from './browser/search-page';
 import { chatgptZip, zipFile } from './fixtures';
 import { expect, test } from './support/browser-test';
+import {
+  buildConversation,
+  clickDialogButton,
+  createKey,
+  getButton,
+  getListItem,
+  getOfflineBanner,
+  getQueryField,
+  getResult,
+  importFile,
+  openTab,
+  readDeviceStorage,
+  readResultTitles,
+} from './browser/support';
 
 const filler = Array.from({ length: 60 }, (_, turn) => `Turn ${turn}, about nothing much.`);
 const THREE_TITLES = ['Sourdough starter', 'Password rules', 'Trip to Lisbon'];
@@ -44,7 +47,7 @@ const PUSH = {
   ],
 };
 
-const isShown = (page, text: string) => eventually(() => page.getByText(text).first().isVisible());
+const isShown = (page, text: string) => expect.poll(() => page.getByText(text).first().isVisible());
 
 async function openWithThreeChats(product, options = {}) {
   const user = await product.createUser();
@@ -67,7 +70,7 @@ test('2. ChatGPT import', async ({ product }) => {
   const { page, summary } = await openWithThreeChats(product);
 
   expect(summary).toContain('3 new · 0 updated · 0 skipped · 0 failed');
-  await eventually(() => titles(page)).toEqual(THREE_TITLES);
+  await expect.poll(() => readResultTitles(page)).toEqual(THREE_TITLES);
 });
 
 test('3. Repeat import', async ({ product }) => {
@@ -77,29 +80,31 @@ test('3. Repeat import', async ({ product }) => {
 
   expect(summary).toContain('0 new · 0 updated · 3 skipped · 0 failed');
   await page.goto('/app/search');
-  await eventually(() => titles(page)).toEqual(THREE_TITLES);
+  await expect.poll(() => readResultTitles(page)).toEqual(THREE_TITLES);
 });
 
 test('4. Matched message', async ({ product }) => {
   const { page } = await openWithThreeChats(product);
 
-  await queryField(page).fill('lookahead');
-  await eventually(() => titles(page)).toEqual(['Password rules']);
+  await getQueryField(page).fill('lookahead');
+  await expect.poll(() => readResultTitles(page)).toEqual(['Password rules']);
   expect(await page.getByTestId('match').allInnerTexts()).toEqual(['lookahead']);
 
-  await result(page, 'Password rules').click();
+  await getResult(page, 'Password rules').click();
   const message = page.getByTestId('matched-message');
   expect(await message.innerText()).toBe('Use a regex lookahead.');
-  await eventually(async () => {
-    const { y, height } = await message.boundingBox();
-    return y > 0 && y + height < page.viewportSize().height;
-  }).toBe(true);
+  await expect
+    .poll(async () => {
+      const { y, height } = await message.boundingBox();
+      return y > 0 && y + height < page.viewportSize().height;
+    })
+    .toBe(true);
 });
 
 test('5. Combined filters', async ({ product }) => {
   const year = new Date().getUTCFullYear();
   const on = (title: string, time: string) =>
-    chat(title, 'Hello', { createdAt: `${year}-${time}Z` });
+    buildConversation(title, 'Hello', { createdAt: `${year}-${time}Z` });
   const user = await product.createUser([
     { source: 'chatgpt', conversations: [on('ChatGPT in March', '03-15T12:00:00')] },
     {
@@ -114,17 +119,19 @@ test('5. Combined filters', async ({ product }) => {
   ]);
   const page = await product.open({ user });
 
-  await button(page, 'Source').click();
+  await getButton(page, 'Source').click();
   await page.getByRole('checkbox', { name: 'Claude' }).click();
-  await button(page, /^From/).click();
+  await getButton(page, /^From/).click();
   await page.getByTestId('btn-month').click();
-  await button(page, 'March').last().click();
-  await button(page, '1').click();
-  await button(page, /^To/).click();
-  await button(page, '31').click();
-  await button(page, 'Apply').click();
+  await getButton(page, 'March').last().click();
+  await getButton(page, '1').click();
+  await getButton(page, /^To/).click();
+  await getButton(page, '31').click();
+  await getButton(page, 'Apply').click();
 
-  await eventually(() => titles(page)).toEqual(['Claude as March ends', 'Claude as March begins']);
+  await expect
+    .poll(() => readResultTitles(page))
+    .toEqual(['Claude as March ends', 'Claude as March begins']);
 });
 
 test('6. Key push', async ({ product }) => {
@@ -135,16 +142,16 @@ test('6. Key push', async ({ product }) => {
 
   expect(reply.status).toBe(201);
   await openTab(page, 'Search');
-  expect(await result(page, 'From my laptop').innerText()).toMatch(/Local\s+qwen3-32b/);
+  expect(await getResult(page, 'From my laptop').innerText()).toMatch(/Local\s+qwen3-32b/);
 });
 
 test('7. Revoked key', async ({ product }) => {
   const user = await product.createUser();
   const page = await product.open({ user });
   const key = await createKey(page, 'Laptop');
-  await button(page, 'Revoke Laptop').click();
-  await confirm(page, 'Revoke');
-  await listed(page, 'Revoked').waitFor();
+  await getButton(page, 'Revoke Laptop').click();
+  await clickDialogButton(page, 'Revoke');
+  await getListItem(page, 'Revoked').waitFor();
 
   const reply = await product.server.requestWith(key)('POST', '/push', PUSH);
 
@@ -163,16 +170,16 @@ test('8. User isolation', async ({ product }) => {
   );
   await openTab(pageOfB, 'Search');
 
-  for (const page of [pageOfA, pageOfB]) await queryField(page).fill('axolotl');
+  for (const page of [pageOfA, pageOfB]) await getQueryField(page).fill('axolotl');
 
   expect(await pageOfB.getByTestId('match').innerText()).toBe('axolotl');
   await isShown(pageOfA, 'No matches').toBe(true);
-  expect(await titles(pageOfA)).toEqual([]);
+  expect(await readResultTitles(pageOfA)).toEqual([]);
 });
 
 test('9. Delete import', async ({ product }) => {
   const user = await product.createUser([
-    { source: 'claude', conversations: [chat('Kept', 'Hello')] },
+    { source: 'claude', conversations: [buildConversation('Kept', 'Hello')] },
   ]);
   const { page } = await openWithThreeChats(product, { user });
   const total = (name: string) => page.getByRole('group', { name, exact: true });
@@ -180,14 +187,14 @@ test('9. Delete import', async ({ product }) => {
   await total('4 conversations').waitFor();
 
   await openTab(page, 'Import');
-  await button(page, 'Delete import chatgpt-export.zip').click();
+  await getButton(page, 'Delete import chatgpt-export.zip').click();
   expect(await page.getByRole('dialog').innerText()).toContain('3 conversations');
-  await confirm(page, 'Delete');
+  await clickDialogButton(page, 'Delete');
 
   await openTab(page, 'Search');
-  await eventually(() => titles(page)).toEqual(['Kept']);
+  await expect.poll(() => readResultTitles(page)).toEqual(['Kept']);
   await openTab(page, 'Insights');
-  await eventually(() => total('1 conversation').isVisible()).toBe(true);
+  await expect.poll(() => total('1 conversation').isVisible()).toBe(true);
 });
 
 test('10. Bad file', async ({ product }) => {
@@ -200,19 +207,19 @@ test('10. Bad file', async ({ product }) => {
   );
 
   expect(summary).toContain("This doesn't look like a Claude export");
-  await eventually(() => listed(page, 'holiday.zip').innerText()).toContain(
-    "Failed: This doesn't look like a Claude export"
-  );
+  await expect
+    .poll(() => getListItem(page, 'holiday.zip').innerText())
+    .toContain("Failed: This doesn't look like a Claude export");
 });
 
 test('11. Account deletion', async ({ product }) => {
   const { page, user } = await openWithThreeChats(product);
   await openTab(page, 'Settings');
-  await button(page, 'Delete account and all data').click();
-  expect(await button(page, 'Delete account').isDisabled()).toBe(true);
+  await getButton(page, 'Delete account and all data').click();
+  expect(await getButton(page, 'Delete account').isDisabled()).toBe(true);
 
   await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
-  await confirm(page, 'Delete account');
+  await clickDialogButton(page, 'Delete account');
 
   await product.signInThroughScreen(page, user.user.email);
   await isShown(page, 'Import your first export').toBe(true);
@@ -221,17 +228,17 @@ test('11. Account deletion', async ({ product }) => {
 test('12. Offline reading', async ({ product }) => {
   product.expectFailedRequests(/./);
   const { page } = await openWithThreeChats(product, { offlineShell: true });
-  await queryField(page).fill('alfama');
-  await eventually(() => storedText(page)).toContain('Alfama');
+  await getQueryField(page).fill('alfama');
+  await expect.poll(() => readDeviceStorage(page)).toContain('Alfama');
 
   await page.context().setOffline(true);
   await page.reload();
 
-  await eventually(() => titles(page)).toEqual(['Trip to Lisbon']);
-  expect(await offlineBanner(page).isVisible()).toBe(true);
+  await expect.poll(() => readResultTitles(page)).toEqual(['Trip to Lisbon']);
+  expect(await getOfflineBanner(page).isVisible()).toBe(true);
   await openTab(page, 'Import');
   for (const source of ['ChatGPT', 'Claude', 'Gemini']) {
-    expect(await button(page, `Import from ${source}`).isDisabled()).toBe(true);
+    expect(await getButton(page, `Import from ${source}`).isDisabled()).toBe(true);
   }
   await isShown(page, 'Importing and deleting need a connection.').toBe(true);
 });

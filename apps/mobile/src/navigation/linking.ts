@@ -1,18 +1,33 @@
-import type { LinkingOptions } from '@react-navigation/native';
-import type { TabParams } from './routes';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { ConversationParams, TabParams } from './routes';
 
-// A list is one parameter, so a comma inside an item (a model's name) is escaped.
-const joinList = (items: string[]): string =>
-  items.map(item => item.replaceAll(',', '%2C')).join(',');
-const splitList = (text: string): string[] =>
-  text.split(',').map(item => item.replaceAll('%2C', ','));
+// React Navigation parses a repeated parameter as an array, and a single one as a string.
+const parseList = (value: string): string[] => [value];
 
-const parse = { source: splitList, model: splitList, at: Number };
-const stringify = { source: joinList, model: joinList };
+// React Navigation omits a parameter whose text is "undefined", which is a common search term.
+// The trailing space keeps it in the URL, and parsing trims it.
+const stringifyQuery = (query?: string): string =>
+  query === 'undefined' ? 'undefined ' : String(query);
+const parseQuery = (value: string): string => value.trim();
 
-/** The browser's addresses. A phone registers no scheme, so no link from outside opens the app. */
+const parse = { q: parseQuery, source: parseList, model: parseList, at: Number };
+const stringify = { q: stringifyQuery };
+
+/** Also gives the search parameters in a conversation's URL to the Search route beneath it. */
+const getStateWithSearch: typeof getStateFromPath = (path, options) => {
+  const state = getStateFromPath(path, options);
+  const [search, conversation] = state?.routes[0]?.state?.routes ?? [];
+  if (search?.name !== 'Search' || !conversation) return state;
+
+  const { id, at, ...params } = conversation.params as ConversationParams;
+  const routes = [{ ...search, params }, conversation];
+  return { routes: [{ name: 'SearchTab', state: { index: 1, routes } }] };
+};
+
+/** The browser's URLs. The phone app registers no URL scheme, so no external link opens it. */
 export const linking: LinkingOptions<TabParams> = {
   prefixes: [],
+  getStateFromPath: getStateWithSearch,
   config: {
     path: 'app',
     screens: {

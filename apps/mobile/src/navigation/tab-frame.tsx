@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../api/session-provider';
 import { GUTTER, makeStyles, RADIUS, StatusPill, Text, useIsWide } from '../ui';
 import { CrashBoundary } from './crash-boundary';
+import { InertView } from './inert-view';
 
 /** What every tab's screens sit in: clear of the notch, under the offline banner. */
 export function TabFrame({ children }: { children: ReactNode }): ReactElement {
@@ -15,10 +16,14 @@ export function TabFrame({ children }: { children: ReactNode }): ReactElement {
   // The sidebar covers the left inset, and the tab bar the bottom one.
   const sides = useIsWide() ? { paddingBottom: bottom } : { paddingLeft: left };
   return (
-    <View role="main" style={[styles.frame, { paddingTop: top, paddingRight: right }, sides]}>
+    <InertView
+      role="main"
+      isInert={!isFocused}
+      style={[styles.frame, { paddingTop: top, paddingRight: right }, sides]}
+    >
       {isFocused && !isOnline && <OfflineBanner />}
       <CrashBoundary>{children}</CrashBoundary>
-    </View>
+    </InertView>
   );
 }
 

@@ -3,7 +3,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createMemoryApi } from '../../../../../../dev/memory';
 import { chatgptRecord, claudeRecord } from '../../../../../../test/fixtures';
 import { createDevice } from '../../../api/__tests__/support/device';
-import { createLocks } from '../../../platform/native/locks';
+import { createProcessLocks } from '../../../platform/native/process-locks';
 import { createImportJournal } from '../import-journal';
 import { runImport } from '../run-import';
 
@@ -31,7 +31,7 @@ function setUp() {
   const api = { ...server };
   const device = createDevice();
   const launch = () =>
-    createImportJournal({ storage: device.storage, locks: createLocks() }, api, 'user');
+    createImportJournal({ storage: device.storage, locks: createProcessLocks() }, api, 'user');
   const journal = launch();
 
   async function run(records: unknown, request = {}) {

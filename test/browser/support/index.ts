@@ -1,0 +1,4 @@
+export * from './actions';
+export * from './conversations';
+export * from './locators';
+export * from './page-state';
