@@ -7,6 +7,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { InsightsScreen } from '../features/insights/insights-screen';
 import { SettingsScreen } from '../features/settings/settings-screen';
 import { useColors, useIsWide, useScheme } from '../ui';
@@ -46,7 +47,8 @@ export function AppNavigation({ initialState, onState }: AppNavigationProps): Re
       }}
     >
       <Tabs.Navigator
-        backBehavior="fullHistory"
+        // A browser's Back retraces every tab. Android's returns to Search, then leaves the app.
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
         tabBar={props => <TabBar {...props} />}
         screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
         screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}

@@ -5,7 +5,7 @@ import Download from 'lucide-react-native/icons/download';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon, Logo, makeStyles, Text, Touchable, useIsWide, type Glyph } from '../ui';
 import type { TabParams } from './routes';
 
@@ -39,7 +39,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     return (
       <Touchable
         key={route.key}
-        role="tab"
+        // iOS has no accessibility trait for the role `tab`.
+        role={Platform.OS === 'ios' ? 'button' : 'tab'}
         aria-selected={isSelected}
         onPress={() => select(route)}
         style={isWide ? [styles.sideTab, isSelected && styles.selected] : styles.bottomTab}

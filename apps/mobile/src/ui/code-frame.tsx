@@ -40,7 +40,7 @@ interface CopyButtonProps {
   label: string;
 }
 
-function CopyButton({ text, label }: CopyButtonProps): ReactElement {
+export function CopyButton({ text, label }: CopyButtonProps): ReactElement {
   const styles = useStyles();
   const { platform } = useServices();
   const showToast = useToast();

@@ -1,19 +1,39 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { ErrorText } from './notices';
 import { Text } from './text';
 import { FONTS, makeStyles, RADIUS, useColors } from './theme';
 
+// Android shows a Modal's window before it can take focus, so `autoFocus` there opens no keyboard.
+const NEEDS_DELAYED_FOCUS = Platform.OS === 'android';
+const FOCUS_DELAY_MS = 250;
+
 interface FieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
   error?: string | null;
-  ref?: Ref<TextInput>;
+  ref?: RefObject<TextInput | null>;
 }
 
-export function Field({ label, error, style, ...input }: FieldProps): ReactElement {
+export function Field({
+  label,
+  error,
+  style,
+  autoFocus,
+  ref,
+  ...inputProps
+}: FieldProps): ReactElement {
   const styles = useStyles();
   const { muted } = useColors();
   const [hasFocus, setHasFocus] = useState(false);
+  const ownRef = useRef<TextInput>(null);
+  const inputRef = ref ?? ownRef;
+
+  useEffect(() => {
+    if (!autoFocus || !NEEDS_DELAYED_FOCUS) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus, inputRef]);
+
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
@@ -21,7 +41,9 @@ export function Field({ label, error, style, ...input }: FieldProps): ReactEleme
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={muted}
-        {...input}
+        {...inputProps}
+        ref={inputRef}
+        autoFocus={autoFocus && !NEEDS_DELAYED_FOCUS}
         onFocus={() => setHasFocus(true)}
         onBlur={() => setHasFocus(false)}
         style={[styles.input, hasFocus && styles.focused, Boolean(error) && styles.invalid, style]}

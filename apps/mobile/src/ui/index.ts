@@ -17,6 +17,7 @@ export * from './status-pill';
 export * from './text';
 export * from './theme';
 export * from './touchable';
+export * from './use-announcement';
 export * from './use-is-wide';
 export * from './use-refresh';
 export { ToastProvider, useToast } from './toast';

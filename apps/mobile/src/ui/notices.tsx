@@ -8,6 +8,7 @@ import { Button } from './button';
 import { IconTile, type Glyph } from './icon';
 import { Text } from './text';
 import { useColors } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface EmptyStateProps {
   glyph: Glyph;
@@ -38,7 +39,7 @@ export function LoadingState({ label = 'Loading' }: { label?: string }): ReactEl
   const { primary } = useColors();
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label={label} size="large" color={primary} />
+      <ActivityIndicator accessible aria-label={label} size="large" color={primary} />
     </View>
   );
 }
@@ -58,6 +59,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void
 
 /** An error beside the field or button that caused it. */
 export function ErrorText({ message }: { message?: string | null }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" variant="detail" color="danger">

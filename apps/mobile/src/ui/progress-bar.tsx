@@ -15,6 +15,7 @@ export function ProgressBar({ fraction, label }: ProgressBarProps): ReactElement
   const meaning =
     label &&
     ({
+      accessible: true,
       role: 'progressbar',
       'aria-label': label,
       'aria-valuemin': 0,

@@ -40,7 +40,7 @@ export function Row({
       {busy && <ActivityIndicator aria-hidden color={muted} />}
     </>
   );
-  if (!control.onPress) return <View style={styles.row}>{content}</View>;
+  if (!control.onPress) return <View style={[styles.row, styles.wraps]}>{content}</View>;
   return (
     <Touchable {...control} disabled={control.disabled || busy} style={styles.row}>
       {content}
@@ -56,6 +56,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 12,
   },
+  // With large system text, the value moves below the label.
+  wraps: { flexWrap: 'wrap', rowGap: 0 },
   label: { flexGrow: 1, flexShrink: 0 },
   value: { flexShrink: 0, textAlign: 'right' },
   shrinks: { flexShrink: 1, minWidth: 0 },

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -39,7 +39,12 @@ export function SheetPanel({ title, action, footer, onClose, children }: SheetPr
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const offset = useSharedValue(height);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }), [offset]);
+  // Reanimated requires `dependencies` in a browser, and warns about them on a phone.
+  const dependencies = Platform.OS === 'web' ? [offset] : undefined;
+  const slide = useAnimatedStyle(
+    () => ({ transform: [{ translateY: offset.get() }] }),
+    dependencies
+  );
 
   useEffect(() => offset.set(withTiming(0, SLIDE)), [offset]);
 
@@ -67,11 +72,10 @@ export function SheetPanel({ title, action, footer, onClose, children }: SheetPr
 
   return (
     <Overlay label={title} onClose={() => slideOut()}>
-      <View style={[styles.stage, isWide && styles.centred]}>
+      {/* Android measures a pan relative to this root, so it must not move with the panel. */}
+      <GestureHandlerRootView style={[styles.stage, isWide && styles.centred]}>
         <Animated.View style={[styles.panel, isWide && styles.floating, slide]}>
-          <GestureHandlerRootView
-            style={[styles.body, { paddingBottom: Math.max(bottom, GUTTER) }]}
-          >
+          <View style={[styles.body, { paddingBottom: Math.max(bottom, GUTTER) }]}>
             <GestureDetector gesture={drag}>
               <View collapsable={false} style={styles.header}>
                 <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
@@ -91,9 +95,9 @@ export function SheetPanel({ title, action, footer, onClose, children }: SheetPr
               {children}
             </ScrollView>
             {footer !== undefined && <View style={styles.footer}>{footer}</View>}
-          </GestureHandlerRootView>
+          </View>
         </Animated.View>
-      </View>
+      </GestureHandlerRootView>
     </Overlay>
   );
 }

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, IconButton, makeStyles, Note, Text } from '../../ui';
+import { Icon, IconButton, makeStyles, Note, Text, useAnnouncement } from '../../ui';
 import { describeCounts } from './counts';
 import { FailureList } from './failure-list';
 import type { ImportResult } from './run-import';
@@ -20,13 +20,15 @@ export function ImportSummary({ result, onDismiss }: ImportSummaryProps): ReactE
   const hasFailures = records.some(({ counts }) => counts.failed > 0);
   const isWhole = !error && !warning && !hasFailures;
   const hasCounts = records.some(({ counts }) => Object.values(counts).some(count => count > 0));
+  const headline = problem ?? (isWhole ? 'Import finished' : 'Imported in part');
+  useAnnouncement(headline);
 
   return (
     <View style={styles.summary}>
       <Icon glyph={isWhole ? CircleCheck : CircleAlert} color={isWhole ? 'primary' : 'danger'} />
       <View role={error ? 'alert' : 'status'} aria-live="polite" style={styles.words}>
         <Text variant="strong" color={error ? 'danger' : 'text'}>
-          {problem ?? (isWhole ? 'Import finished' : 'Imported in part')}
+          {headline}
         </Text>
         {(hasCounts || !error) && <Text variant="detail">{describeCounts(records)}</Text>}
         {advice !== undefined && <Note>{advice}</Note>}

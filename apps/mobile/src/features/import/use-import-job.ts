@@ -33,7 +33,10 @@ export function useImportJob(kind: FileKind): ImportControls {
     try {
       return await platform.files.pick();
     } catch {
-      showToast({ message: "Couldn't open that file. Check that it has finished downloading." });
+      showToast({
+        message:
+          "Couldn't open that file. Check that it has finished downloading and that this device has room for it.",
+      });
       return null;
     } finally {
       setIsPicking(false);
@@ -43,7 +46,7 @@ export function useImportJob(kind: FileKind): ImportControls {
   return {
     job,
     isPicking,
-    canStart: isOnline && !isRunning(job),
+    canStart: isOnline && !isPicking && !isRunning(job),
     async start(dropped) {
       const picked = dropped ?? (await pick());
       if (picked) await jobs.start(kind, picked).finally(archiveChanged);

@@ -59,6 +59,7 @@ export function ResultList({
       onEndReached={() => search.error || search.loadMore()}
       onEndReachedThreshold={2}
       refreshControl={refreshControl}
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       // In a browser this would take the focus from the field on any scroll, even a scripted one.
       keyboardDismissMode={desktop ? 'none' : 'on-drag'}

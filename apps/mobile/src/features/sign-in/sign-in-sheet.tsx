@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { Button, Field, FONTS, Note, Sheet, Text } from '../../ui';
 import { useSignInForm, type SignInForm } from './use-sign-in-form';
 
@@ -26,7 +26,9 @@ export function SignInSheet({ initialEmail, onClose }: SignInSheetProps): ReactE
 }
 
 function EmailStep({ form }: { form: SignInForm }): ReactElement {
-  const needsServer = form.server?.props.value === '';
+  // Fixed at mount, so that typing a server address doesn't move the focus.
+  const [needsServer] = useState(form.server?.props.value === '');
+  const emailRef = useRef<TextInput>(null);
   return (
     <>
       {form.server && (
@@ -38,10 +40,14 @@ function EmailStep({ form }: { form: SignInForm }): ReactElement {
           autoCapitalize="none"
           autoCorrect={false}
           autoFocus={needsServer}
+          enterKeyHint="next"
+          blurOnSubmit={false}
+          onSubmitEditing={() => emailRef.current?.focus()}
         />
       )}
       <Field
         {...form.email.props}
+        ref={emailRef}
         label="Email"
         placeholder="you@example.com"
         inputMode="email"
