@@ -1,5 +1,5 @@
 import { finished, type Writable } from 'node:stream';
-import { ReadableStream } from 'node:stream/web';
+import { ReadableStream as NodeReadableStream } from 'node:stream/web';
 import ZipStream from 'zip-stream';
 import type { Transaction } from '../db/database';
 import type { Services } from '../services';
@@ -31,7 +31,8 @@ export function streamArchive(
     const write = async (tx: Transaction): Promise<void> => {
       const conversations = await openSnapshot(tx, reading.signal);
       hasBegun = true;
-      resolve(ReadableStream.from(zip));
+      // The same class at run time; the DOM typings declare it separately and without `from`.
+      resolve(NodeReadableStream.from(zip) as ReadableStream);
       await fillZip(zip, archiveFiles(conversations, new Date()));
     };
     const options = { access: 'read', lane: 'download', timeoutMs: DOWNLOAD_WAIT_MS } as const;

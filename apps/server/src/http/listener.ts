@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
 import type { AddressInfo } from 'node:net';
+import { clearTimeout, setTimeout } from 'node:timers';
 import { getRequestListener } from '@hono/node-server';
 import type { Config } from '../config';
 import { SetupError } from '../setup-error';
