@@ -2,7 +2,7 @@ import type { Account, ArchiveApi, AuthApi, Insights } from '@aforesaid/contract
 import { toConversation, type Stored } from '@aforesaid/server/conversations/read';
 import {
   rankModels,
-  recentMonths,
+  listRecentMonths,
   summarize,
   type Group,
 } from '@aforesaid/server/insights/summarize';
@@ -19,7 +19,7 @@ function toGroup({ source, model, messages }: Stored): Group {
 
 function insightsOf(conversations: Stored[], timeZone: string): Insights {
   const times = conversations.map(({ createdAt }) => new Date(createdAt));
-  const months = recentMonths(timeZone, new Date()).map(({ month, start, end }) => ({
+  const months = listRecentMonths(timeZone, new Date()).map(({ month, start, end }) => ({
     month,
     count: times.filter(time => time >= start && time < end).length,
   }));

@@ -44,6 +44,8 @@ CREATE TABLE conversations (
   -- False where updated_at is only a default, which says nothing about how new the copy is.
   is_updated_at_stated boolean NOT NULL,
   import_id uuid NOT NULL,
+  -- The import that adopts this row if import_id fails. No foreign key: it is checked on transfer.
+  successor_import_id uuid,
   api_key_id uuid,
   external_id text COLLATE "C" NOT NULL,
   title text NOT NULL,

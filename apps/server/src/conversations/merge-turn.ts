@@ -1,25 +1,27 @@
 import type { CleanMessage } from './copy';
 import { pairMessages } from './pairing';
+import { onlyOmitsMessages } from './stale';
 import { answersOf, type Turn } from './turns';
 
-type Extra = 'tool' | 'reasoning' | 'attachment';
+type AuxiliaryType = 'tool' | 'reasoning' | 'attachment';
 
-function extraOf({ role, kind }: CleanMessage): Extra | null {
+function getAuxiliaryType({ role, kind }: CleanMessage): AuxiliaryType | null {
   if (role === 'tool') return 'tool';
   return kind === 'text' ? null : kind;
 }
 
-/** Only times can prove this, since a slim export may also reword the same answer. */
-function isAnsweredAnew(stored: Turn, incoming: Turn): boolean {
+/** Requires timestamps, because a slim export can also reword an unchanged answer. */
+function isRegenerated(stored: Turn, incoming: Turn): boolean {
   const before = answersOf(stored).at(-1);
-  const [after] = answersOf(incoming);
+  const after = answersOf(incoming)[0] ?? incoming.prompt;
   if (!before?.createdAt || !after?.createdAt) return false;
   return after.createdAt > before.createdAt && after.content !== before.content;
 }
 
-function withStoredDetails(stored: CleanMessage[], incoming: CleanMessage[]): CleanMessage[] {
-  const pairs = pairMessages(stored, incoming);
-  return incoming.map(message => ({
+/** Fills a null `model` or `createdAt` in `messages` from the same message in `fallback`. */
+function fillMetadata(messages: CleanMessage[], fallback: CleanMessage[]): CleanMessage[] {
+  const pairs = pairMessages(fallback, messages);
+  return messages.map(message => ({
     ...message,
     model: message.model ?? pairs.get(message)?.model ?? null,
     createdAt: message.createdAt ?? pairs.get(message)?.createdAt ?? null,
@@ -27,21 +29,25 @@ function withStoredDetails(stored: CleanMessage[], incoming: CleanMessage[]): Cl
 }
 
 /**
- * The incoming turn's messages, with the stored tool, reasoning and attachment messages back in
- * their places if it has none of that sort. Each sort counts apart: ChatGPT's slim export keeps
- * reasoning but not tools.
+ * Returns the messages of `incoming` plus the stored messages of each auxiliary type that it
+ * lacks. Types are checked separately, because ChatGPT's slim export keeps reasoning but not
+ * tools. If `incoming` only omits messages, the stored turn is kept whole.
  */
 export function mergeTurn(stored: Turn, incoming: Turn): CleanMessage[] {
-  const extras = new Set(incoming.messages.map(extraOf));
-  const isSameAnswer = !isAnsweredAnew(stored, incoming);
+  const isSameAnswer = !isRegenerated(stored, incoming);
+  if (isSameAnswer && onlyOmitsMessages(stored.messages, incoming.messages)) {
+    return fillMetadata(stored.messages, incoming.messages);
+  }
+
+  const incomingTypes = new Set(incoming.messages.map(getAuxiliaryType));
   const isKept = (message: CleanMessage): boolean => {
-    const extra = extraOf(message);
-    return extra !== null && !extras.has(extra) && (isSameAnswer || message.role === 'user');
+    const type = getAuxiliaryType(message);
+    return type !== null && !incomingTypes.has(type) && (isSameAnswer || message.role === 'user');
   };
 
-  const pending = withStoredDetails(stored.messages, incoming.messages).reverse();
-  const placed = stored.messages.flatMap(message =>
+  const pending = fillMetadata(incoming.messages, stored.messages).reverse();
+  const merged = stored.messages.flatMap(message =>
     isKept(message) ? message : (pending.pop() ?? [])
   );
-  return placed.concat(pending.reverse());
+  return merged.concat(pending.reverse());
 }

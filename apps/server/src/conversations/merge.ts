@@ -1,34 +1,15 @@
 import type { Source } from '@aforesaid/contract';
 import { titleFromPrompt, toArchiveLine, withDefaults, type Archived } from './archived';
-import type { CleanMessage, Copy } from './copy';
+import type { Copy } from './copy';
 import { mergeTurn } from './merge-turn';
 import { pairTurns } from './pairing';
+import { isBlanked, onlyOmitsMessages } from './stale';
 import { joinTurns, promptSecond, splitTurns, type Turn } from './turns';
 
 export interface MergeContext {
   source: Source;
   /** The default for missing times. */
   now: string;
-}
-
-function isSameText(a: CleanMessage, b: CleanMessage | undefined): boolean {
-  return a.role === b?.role && a.kind === b.kind && a.content === b.content;
-}
-
-function isSubsequence(part: CleanMessage[], whole: CleanMessage[]): boolean {
-  let found = 0;
-  for (const message of whole) {
-    if (isSameText(message, part[found])) found += 1;
-  }
-  return found === part.length;
-}
-
-/** Claude blanks the text of a deleted chat, but may leave its uploads and their "[File: …]". */
-function isOnlyUploads(messages: CleanMessage[]): boolean {
-  return messages.every(
-    ({ role, kind, content }) =>
-      role === 'user' && (kind === 'attachment' || /^\[.*\]$/s.test(content))
-  );
 }
 
 /** The stored turns from before the copy's first prompt, which Google has since expired. */
@@ -65,8 +46,8 @@ function withKeptMessages(stored: Archived, copy: Copy, source: Source): Copy {
 }
 
 /**
- * What the archive should hold after meeting another copy of a conversation, or null if nothing
- * changes. The copy replaces the stored one, but an older, blank or slimmer copy erases nothing.
+ * Returns the conversation to store, or null if nothing changes. `copy` replaces `stored`, except
+ * that an older, blanked or slimmed `copy` never removes stored text.
  */
 export function mergeCopy(
   stored: Archived | undefined,
@@ -75,19 +56,14 @@ export function mergeCopy(
 ): Archived | null {
   if (copy.messages.length === 0) return null;
   if (!stored) return withDefaults(copy, now);
-  if (isOnlyUploads(copy.messages) && !isOnlyUploads(stored.messages)) return null;
+  if (isBlanked(stored.messages, copy.messages)) return null;
 
-  // Unless both state a time, neither is known to be newer.
+  // The two can be ordered only if both have an explicit updatedAt.
   const updatedAt = (stored.isUpdatedAtStated ? copy.updatedAt : null) ?? stored.updatedAt;
   if (updatedAt < stored.updatedAt) return null;
 
-  const isShorter = copy.messages.length < stored.messages.length;
-  if (
-    updatedAt === stored.updatedAt &&
-    isShorter &&
-    isSubsequence(copy.messages, stored.messages)
-  ) {
-    // Gemini's titles are only first prompts, so there a new one is no renaming.
+  if (updatedAt === stored.updatedAt && onlyOmitsMessages(stored.messages, copy.messages)) {
+    // A Gemini title is derived from the first prompt, so a different one is not a rename.
     const title = (source === 'gemini' ? null : copy.title) ?? stored.title;
     return title === stored.title ? null : { ...stored, title };
   }

@@ -1,6 +1,7 @@
 import type { Source, StoreOutcome } from '@aforesaid/contract';
 import { v7 as newId } from 'uuid';
 import type { Transaction } from '../db/database';
+import { adoptConversations } from './adoption';
 import type { Copy } from './copy';
 import { hashCopy } from './hash';
 import { lockNames } from './lock-names';
@@ -45,21 +46,6 @@ async function readForUpdate(tx: Transaction, ids: string[]): Promise<Stored[]> 
   return readConversations(tx, ids);
 }
 
-/** An import still unfinished after a day was cut off on a device that never came back. */
-function adoptFromFailedImports(
-  tx: Transaction,
-  ids: string[],
-  importId: string
-): Promise<unknown> {
-  return tx.query(
-    `UPDATE conversations SET import_id = $2
-     WHERE id = ANY ($1) AND import_id <> $2 AND (
-       SELECT status = 'failed' OR (status <> 'done' AND created_at < now() - interval '1 day')
-       FROM imports WHERE imports.id = import_id)`,
-    [ids, importId]
-  );
-}
-
 /** Leaves out the copies whose hash is stored. An id that comes twice needs both to be. */
 function withoutUnchanged(copies: Copy[], known: Known[]): Copy[] {
   const hashes = new Map(known.map(({ externalId, contentHash }) => [externalId, contentHash]));
@@ -69,7 +55,7 @@ function withoutUnchanged(copies: Copy[], known: Known[]): Copy[] {
   return copies.filter(({ externalId }) => changed.has(externalId));
 }
 
-/** The one way into the archive, for imports and pushes alike. */
+/** Deduplicates, merges and writes `copies`. Imports and pushes both use it. */
 export async function storeCopies(
   tx: Transaction,
   copies: Copy[],
@@ -97,7 +83,9 @@ export async function storeCopies(
 
   await writeConversations(tx, rows, to);
   await deleteConversations(tx, removed);
-  await adoptFromFailedImports(tx, [...ids.values(), ...stored.map(({ id }) => id)], to.importId);
+  const existingIds = [...known, ...stored].map(({ id }) => id);
+  const inheritedIds = rows.filter(row => row.importId !== to.importId).map(({ id }) => id);
+  await adoptConversations(tx, [...existingIds, ...inheritedIds], to.importId);
 
   return copies.map(copy => ({
     externalId: copy.externalId,

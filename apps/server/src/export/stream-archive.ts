@@ -15,7 +15,7 @@ export const DOWNLOAD_WAIT_MS = 120_000;
  * after that cuts the response, so that half an archive never passes for a whole one.
  */
 export function streamArchive(
-  { db, log }: Services,
+  { db, log }: Pick<Services, 'db' | 'log'>,
   userId: string,
   response: Writable
 ): Promise<ReadableStream> {

@@ -10,9 +10,8 @@ import { idParams, jsonBody, jsonReply } from '../http/openapi';
 import { createRouter, userRoute, type Router } from '../http/router';
 import type { Services } from '../services';
 import { storeBatch } from './batches';
-import { afterUpdate } from './progress';
 import { batchSchema, readBatch } from './read-batch';
-import { advanceImport, createImport, deleteImport, getImport, listImports } from './store';
+import { createImport, deleteImport, getImport, listImports, updateImport } from './store';
 
 const KB = 1024;
 /** The largest batch on a slow connection, or the deletion of the largest import. */
@@ -96,9 +95,10 @@ export function importRoutes({ db }: Services): Router {
 
   router.openapi(update, async c => {
     const { id } = c.req.valid('param');
-    const record = await db.asUser(c.var.userId, async tx => {
-      await advanceImport(tx, id, progress => afterUpdate(progress, c.req.valid('json')));
-      return getImport(tx, id);
+    const body = c.req.valid('json');
+    const record = await db.asUser(c.var.userId, tx => updateImport(tx, id, body), {
+      // A concurrent batch could otherwise record a successor after the transfer has run.
+      access: body.status === 'failed' ? 'exclusive' : 'write',
     });
     return c.json(record, 200);
   });

@@ -1,8 +1,9 @@
-import type { ImportRecord, NewImport } from '@aforesaid/contract';
+import type { ImportRecord, ImportUpdate, NewImport } from '@aforesaid/contract';
 import { cleanText } from '@aforesaid/text';
+import { transferToSuccessors } from '../conversations/adoption';
 import type { Transaction } from '../db/database';
 import { notFound } from '../http/errors';
-import { NO_PROGRESS, toImportRecord, type Progress } from './progress';
+import { afterUpdate, NO_PROGRESS, toImportRecord, type Progress } from './progress';
 
 interface ImportRow extends Omit<ImportRecord, 'counts' | 'createdAt'>, Progress {
   createdAt: Date;
@@ -65,6 +66,16 @@ export async function advanceImport(
      WHERE id = $1`,
     [id, ...toValues(advance(rows[0]))]
   );
+}
+
+export async function updateImport(
+  tx: Transaction,
+  id: string,
+  update: ImportUpdate
+): Promise<ImportRecord> {
+  await advanceImport(tx, id, progress => afterUpdate(progress, update));
+  if (update.status === 'failed') await transferToSuccessors(tx, id);
+  return getImport(tx, id);
 }
 
 export async function deleteImport(tx: Transaction, id: string): Promise<void> {

@@ -4,7 +4,7 @@ import { jsonReply } from '../http/openapi';
 import { createRouter, userRoute, type Router } from '../http/router';
 import type { Services } from '../services';
 import { countGroups, countMonths } from './counts';
-import { rankModels, recentMonths, summarize } from './summarize';
+import { rankModels, listRecentMonths, summarize } from './summarize';
 
 const models = userRoute({
   method: 'get',
@@ -30,7 +30,7 @@ export function insightRoutes({ db }: Services): Router {
   });
 
   router.openapi(insights, async c => {
-    const months = recentMonths(c.req.valid('query').tz, new Date());
+    const months = listRecentMonths(c.req.valid('query').tz, new Date());
     const counts = await db.asUser(
       c.var.userId,
       tx => Promise.all([countGroups(tx), countMonths(tx, months)]),

@@ -20,16 +20,23 @@ export interface Month {
 const MONTHS_SHOWN = 12;
 const MODELS_SHOWN = 10;
 
-/** Oldest first, ending with the month that `now` falls in. */
-export function recentMonths(timeZone: string, now: Date): Month[] {
+/** If a DST change repeats midnight on the 1st, the month starts at the earlier instant. */
+function getMonthStart(time: DateTime): Date {
+  const instants = time.startOf('month').getPossibleOffsets();
+  return new Date(Math.min(...instants.map(instant => instant.toMillis())));
+}
+
+/** Oldest first, ending with the month that contains `now` in `timeZone`. */
+export function listRecentMonths(timeZone: string, now: Date): Month[] {
   const current = DateTime.fromJSDate(now, { zone: timeZone });
-  const startOf = (monthsAgo: number): DateTime =>
-    current.minus({ months: monthsAgo }).startOf('month');
-  return Array.from({ length: MONTHS_SHOWN }, (_, monthsAgo) => ({
-    month: startOf(monthsAgo).toFormat('yyyy-MM', { locale: 'en' }),
-    start: startOf(monthsAgo).toJSDate(),
-    end: startOf(monthsAgo - 1).toJSDate(),
-  })).reverse();
+  return Array.from({ length: MONTHS_SHOWN }, (_, monthsAgo) => {
+    const time = current.minus({ months: monthsAgo });
+    return {
+      month: time.toFormat('yyyy-MM', { locale: 'en' }),
+      start: getMonthStart(time),
+      end: getMonthStart(time.plus({ months: 1 })),
+    };
+  }).reverse();
 }
 
 /** Largest first, then by name, with the nameless last. */

@@ -67,8 +67,14 @@ const contentSchema = z
     return texts.join('\n');
   });
 
+// OpenAI serializes the arguments as a string; Ollama sends an object.
+const toolArgumentsSchema = z.union([
+  z.string(),
+  z.record(z.string(), z.unknown()).transform(value => JSON.stringify(value)),
+]);
+
 const toolCallSchema = z
-  .object({ function: z.object({ name: z.string(), arguments: z.string() }) })
+  .object({ function: z.object({ name: z.string(), arguments: toolArgumentsSchema }) })
   .transform(call => `${call.function.name}(${call.function.arguments})`);
 
 export const pushedMessageSchema = z

@@ -11,14 +11,14 @@ const messageListSchema = z.object({
   messages: z.array(z.unknown(), 'A conversation needs a list of messages.'),
 });
 
-function refusal(problems: PushProblem[]): ApiError {
+export function createPushError(problems: PushProblem[]): ApiError {
   const [first] = problems;
   const others = problems.length > 1 ? ' The details list the other problems.' : '';
   const message = `Nothing was stored. ${first?.path}: ${first?.reason}${others}`;
   return new ApiError(422, 'invalid_request', message, problems);
 }
 
-/** Reads what a script pushed, or refuses all of it and says where each fault is. */
+/** Validates and normalizes a push. Throws one ApiError that lists every invalid index. */
 export function readPush(conversations: unknown[]): Copy[] {
   if (conversations.length > LIMITS.pushConversations) {
     const message = `Push ${LIMITS.pushConversations} conversations at a time, or fewer.`;
@@ -47,6 +47,6 @@ export function readPush(conversations: unknown[]): Copy[] {
     return { ...copy, externalId: `sha256:${hashMessages(copy.messages)}` };
   });
 
-  if (problems.length > 0) throw refusal(problems);
+  if (problems.length > 0) throw createPushError(problems);
   return copies;
 }

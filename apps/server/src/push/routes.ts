@@ -5,16 +5,13 @@ import { createRouter, keyRoute, type Router } from '../http/router';
 import { uncheckedConversationSchema } from '../imports/read-batch';
 import { limitPushRate } from '../keys/push-rate';
 import type { Services } from '../services';
-import { readPush } from './read-push';
+import { createPushError, readPush } from './read-push';
 import { storePush } from './store-push';
 
 const TIMEOUT_MS = 120_000;
 const SHAPE_ADVICE = 'Send {"conversations": [{"messages": [{"role": …, "content": …}]}]}.';
 
-const pushSchema = z.object(
-  { conversations: z.array(uncheckedConversationSchema, SHAPE_ADVICE) },
-  SHAPE_ADVICE
-);
+const pushSchema = z.object({ conversations: z.array(uncheckedConversationSchema) });
 
 const push = keyRoute(
   {
@@ -31,17 +28,29 @@ const push = keyRoute(
   { bodyBytes: LIMITS.pushBytes, timeoutMs: TIMEOUT_MS }
 );
 
+/** Replaces the default validation hook, so that every 422 has PushProblem details. */
+function rejectInvalidBody({ success }: { success: boolean }): undefined {
+  if (success) return;
+  throw createPushError([
+    { conversation: null, message: null, path: 'body', reason: SHAPE_ADVICE },
+  ]);
+}
+
 export function pushRoutes({ db }: Services): Router {
   const router = createRouter();
 
-  router.openapi(push, async c => {
-    const copies = readPush(c.req.valid('json').conversations);
-    const result = await db.asUser(c.var.userId, tx => storePush(tx, c.var.apiKey, copies), {
-      lane: 'import',
-      timeoutMs: TIMEOUT_MS,
-    });
-    return c.json(result, 201);
-  });
+  router.openapi(
+    push,
+    async c => {
+      const copies = readPush(c.req.valid('json').conversations);
+      const result = await db.asUser(c.var.userId, tx => storePush(tx, c.var.apiKey, copies), {
+        lane: 'import',
+        timeoutMs: TIMEOUT_MS,
+      });
+      return c.json(result, 201);
+    },
+    rejectInvalidBody
+  );
 
   return router;
 }
