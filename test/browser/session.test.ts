@@ -6,91 +6,114 @@ import {
   getButton,
   getQueryField,
   getResult,
+  openTab,
   readDeviceStorage,
   readResultTitles,
 } from './support';
 
-const owning = (product: Product, title: string, text: string) =>
-  product.createUser([{ source: 'claude', conversations: [buildConversation(title, text)] }]);
+const HOUR_MS = 3_600_000;
+
+const createUserWith = (product: Product, title: string, content: string) =>
+  product.createUser([{ source: 'claude', conversations: [buildConversation(title, content)] }]);
+
+async function openSession(product: Product, path?: string) {
+  const user = await createUserWith(product, 'Bread', 'My sourdough keeps collapsing');
+  const page = await product.open({ user, path });
+  await getResult(page, 'Bread').waitFor();
+  return { page, user: user.user };
+}
 
 async function signOut(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await getButton(page, 'Sign out').click();
   await getButton(page, 'Sign in').waitFor();
 }
 
-/** The page's clock jumps past its access token's lifetime. */
-const anHourPasses = async (page: Page) =>
-  page.clock.setSystemTime((await page.evaluate(() => Date.now())) + 3600_000);
+async function expireAccessToken(page: Page) {
+  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + HOUR_MS);
+}
 
-test('a session refreshes unseen; refused, it asks for a sign-in and returns to the screen', async ({
-  product,
-}) => {
-  product.expectFailedRequests(/\/auth\/refresh/);
-  const ada = await owning(product, 'Bread', 'My sourdough keeps collapsing');
-  const page = await product.open({ user: ada });
-  await getResult(page, 'Bread').waitFor();
+test('an expired access token is refreshed silently', async ({ product }) => {
+  const { page } = await openSession(product);
+  await expireAccessToken(page);
 
-  await anHourPasses(page);
-  const refreshed = page.waitForResponse(/\/auth\/refresh/);
+  const refreshResponse = page.waitForResponse(/\/auth\/refresh/);
   await getQueryField(page).fill('sourdough');
-  expect((await refreshed).status()).toBe(200);
-  await page.getByText('1 match').waitFor();
 
-  await product.server.sql('DELETE FROM sessions WHERE user_id = $1', [ada.user.id]);
-  await anHourPasses(page);
+  expect((await refreshResponse).status()).toBe(200);
+  await page.getByText('1 match').waitFor();
+});
+
+test('after a rejected refresh, signing in restores the same screen', async ({ product }) => {
+  product.expectFailedRequests(/\/auth\/refresh/);
+  const { page, user } = await openSession(product, '/app/search?q=sourdough');
+  await product.server.sql('DELETE FROM sessions WHERE user_id = $1', [user.id]);
+  await expireAccessToken(page);
+
   await getResult(page, 'Bread').click();
   await page.getByText('Sign in to pick up where you left off').waitFor();
   await expect.poll(() => readDeviceStorage(page)).toBe('');
+  await product.signInThroughScreen(page, user.email);
 
-  await product.signInThroughScreen(page, ada.user.email);
   await page.getByRole('heading', { name: 'Bread' }).waitFor();
   await getButton(page, 'Back to Search').click();
   expect(await getQueryField(page).inputValue()).toBe('sourdough');
 });
 
-test("every tab follows a change of account, and keeps nothing of the last one's", async ({
+test("signing out empties the device's storage", async ({ product }) => {
+  const { page } = await openSession(product);
+  await expect.poll(() => readDeviceStorage(page)).toContain('sourdough');
+
+  await signOut(page);
+
+  await expect.poll(() => readDeviceStorage(page)).toBe('');
+});
+
+test("every browser tab follows an account change, without the previous account's search", async ({
   product,
 }) => {
-  const ada = await owning(product, 'Bread', 'My sourdough keeps collapsing');
-  const grace = await owning(product, 'Pods', 'A kubernetes pod keeps restarting');
-  const page = await product.open({ user: ada, path: '/app/search?q=sourdough&source=claude' });
+  const { page } = await openSession(product, '/app/search?q=sourdough&source=claude');
+  const nextUser = await createUserWith(product, 'Pods', 'A kubernetes pod keeps restarting');
   const otherTab = await page.context().newPage();
   await otherTab.goto('/app/search?q=sourdough');
-  for (const tab of [page, otherTab]) await getResult(tab, 'Bread').waitFor();
+  await getResult(otherTab, 'Bread').waitFor();
 
   await signOut(page);
   await getButton(otherTab, 'Sign in').waitFor();
-  await expect.poll(() => readDeviceStorage(page)).toBe('');
+  await product.signInThroughScreen(page, nextUser.user.email);
 
-  await product.signInThroughScreen(page, grace.user.email);
   for (const tab of [page, otherTab]) {
     await expect.poll(() => readResultTitles(tab)).toEqual(['Pods']);
     await expect.poll(() => new URL(tab.url()).search).toBe('');
   }
 });
 
-test('signing out offline stays signed out, and the cookie goes when the network returns', async ({
-  product,
-}) => {
+test('an offline sign-out persists when the app restarts online', async ({ product }) => {
   product.expectFailedRequests(/./);
-  const page = await product.open({ user: await owning(product, 'Bread', 'My sourdough') });
-  await getResult(page, 'Bread').waitFor();
-  const [{ value: refreshToken }] = await page.context().cookies();
-
+  const { page } = await openSession(product);
   await page.context().setOffline(true);
   await signOut(page);
-  expect(await readDeviceStorage(page)).not.toMatch(/sourdough|example\.com/);
 
-  // The next launch has a network, but still can't get the sign-out through.
+  // The refresh cookie stays valid for as long as POST /auth/sign-out fails.
   await page.route(/\/auth\/sign-out/, route => route.abort());
   await page.context().setOffline(false);
   await page.reload();
-  await getButton(page, 'Sign in').waitFor();
 
+  await getButton(page, 'Sign in').waitFor();
+  expect(await readDeviceStorage(page)).not.toMatch(/sourdough|example\.com/);
+});
+
+test('an offline sign-out revokes the refresh token when the network returns', async ({
+  product,
+}) => {
+  product.expectFailedRequests(/./);
+  const { page } = await openSession(product);
+  const [{ value: refreshToken }] = await page.context().cookies();
   await page.context().setOffline(true);
-  await page.unrouteAll();
+  await signOut(page);
+
   await page.context().setOffline(false);
+
   await expect.poll(() => page.context().cookies()).toEqual([]);
   const refresh = await product.server.request('POST', '/auth/refresh', { refreshToken });
   expect(refresh.status).toBe(401);

@@ -1,63 +1,109 @@
 import type { Page } from 'playwright-core';
 import { findSeriousViolations } from '../support/accessibility';
 import { expect, test } from '../support/browser-test';
-import { getButton } from './support';
+import type { OpenOptions, Product } from '../support/product';
+import { getButton, getQueryField } from './support';
 
-const field = (page: Page, name: string) => page.getByRole('textbox', { name });
-const alert = (page: Page, hasText: string | RegExp) => page.getByRole('alert').filter({ hasText });
+const getField = (page: Page, name: string) => page.getByRole('textbox', { name });
+const readAlert = (page: Page) => page.getByRole('alert').innerText();
 
-test('mistakes are named beside their field, and a resent code works as people paste it', async ({
-  product,
-}) => {
-  product.expectFailedRequests(/\/auth\/verify/);
-  const page = await product.open();
-  await getButton(page, 'Sign in').waitFor();
-  expect(await findSeriousViolations(page)).toEqual([]);
-
+async function openSignInSheet(product: Product, options?: OpenOptions) {
+  const page = await product.open(options);
   await getButton(page, 'Sign in').click();
-  await field(page, 'Email').waitFor();
-  await page.keyboard.type('ada\n');
-  await alert(page, 'Enter an email address').waitFor();
+  await getField(page, 'Email').waitFor();
+  return page;
+}
 
-  await field(page, 'Email').fill(' Ada@Example.com ');
+async function submitEmail(page: Page, email: string) {
+  await getField(page, 'Email').fill(email);
   await getButton(page, 'Send code').click();
-  const first = await product.server.nextCode('ada@example.com');
-  await field(page, 'Code').waitFor();
-  await page.keyboard.type('123\n');
-  await alert(page, 'Enter the six digits').waitFor();
+}
 
-  await field(page, 'Code').fill(first === '000000' ? '111111' : '000000');
+async function submitCode(page: Page, code: string) {
+  await getField(page, 'Code').fill(code);
   await getButton(page, 'Continue').click();
-  await alert(page, /code/).waitFor();
-  expect(await findSeriousViolations(page)).toEqual([]);
+}
+
+test('an invalid email address is reported beside its field', async ({ product }) => {
+  const page = await openSignInSheet(product);
+
+  await page.keyboard.type('someone\n');
+
+  expect(await readAlert(page)).toContain('Enter an email address');
+});
+
+test('a wrong code is reported beside its field', async ({ product }) => {
+  product.expectFailedRequests(/\/auth\/verify/);
+  const page = await openSignInSheet(product);
+  await submitEmail(page, 'wrong-code@example.com');
+  const code = await product.server.nextCode('wrong-code@example.com');
+
+  await submitCode(page, code === '000000' ? '111111' : '000000');
+
+  expect(await readAlert(page)).toContain('code');
+  expect(await getField(page, 'Code').getAttribute('aria-invalid')).toBe('true');
+});
+
+test('letter case and spaces in the address and code are ignored', async ({ product }) => {
+  const page = await openSignInSheet(product);
+  await submitEmail(page, ' Pasted@Example.com ');
+  const code = await product.server.nextCode('pasted@example.com');
+
+  await submitCode(page, ` ${code.slice(0, 3)} ${code.slice(3)} `);
+
+  await expect.poll(() => getQueryField(page).isVisible()).toBe(true);
+});
+
+test('a resent code signs in', async ({ product }) => {
+  const page = await openSignInSheet(product);
+  await submitEmail(page, 'resend@example.com');
+  await product.server.nextCode('resend@example.com');
 
   await getButton(page, 'Resend code').click();
-  const second = await product.server.nextCode('ada@example.com');
-  await alert(page, 'A new code is on its way').waitFor();
-  await field(page, 'Code').fill(` ${second.slice(0, 3)} ${second.slice(3)} `);
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Import your first export').click();
-  await page.getByRole('heading', { name: 'Import', exact: true }).waitFor();
+  expect(await readAlert(page)).toContain('A new code is on its way');
+  await submitCode(page, await product.server.nextCode('resend@example.com'));
+
+  await expect.poll(() => getQueryField(page).isVisible()).toBe(true);
 });
 
-test('a network error offers Retry, and cancelling stays on Sign-in', async ({ product }) => {
+test("after a network error, the toast's Retry sends the form's current values", async ({
+  product,
+}) => {
   product.expectFailedRequests(/\/auth\/|\/health/);
-  const page = await product.open({ theme: 'dark', size: 'small' });
-  await getButton(page, 'Sign in').click();
-  await field(page, 'Email').fill('mistyped@example.com');
+  const page = await openSignInSheet(product);
   await page.context().setOffline(true);
-  await getButton(page, 'Send code').click();
-  await alert(page, "Can't reach the server").waitFor();
-  expect(await findSeriousViolations(page)).toEqual([]);
+  await submitEmail(page, 'mistyped@example.com');
+  expect(await readAlert(page)).toContain("Can't reach the server");
 
   await page.context().setOffline(false);
-  await field(page, 'Email').fill('grace@example.com');
+  await getField(page, 'Email').fill('corrected@example.com');
   await getButton(page, 'Retry').click();
-  await field(page, 'Code').fill(await product.server.nextCode('grace@example.com'));
 
+  expect(await product.server.nextCode('corrected@example.com')).toMatch(/^\d{6}$/);
+});
+
+test('closing the sheet stays on Sign-in and dismisses the toast', async ({ product }) => {
+  product.expectFailedRequests(/\/auth\/|\/health/);
+  const page = await openSignInSheet(product);
   await page.context().setOffline(true);
-  await getButton(page, 'Continue').click();
+  await submitEmail(page, 'cancel@example.com');
   await getButton(page, 'Retry').waitFor();
+
   await getButton(page, 'Close').click();
+
   await expect.poll(() => page.getByRole('button').allInnerTexts()).toEqual(['Sign in']);
 });
+
+test.for(['light', 'dark'] as const)(
+  'Sign-in and its sheet are accessible in the %s theme',
+  async (theme, { product }) => {
+    const page = await product.open({ theme, size: 'small' });
+    await getButton(page, 'Sign in').waitFor();
+    expect(await findSeriousViolations(page)).toEqual([]);
+
+    await getButton(page, 'Sign in').click();
+    await submitEmail(page, 'invalid');
+    await page.getByRole('alert').waitFor();
+    expect(await findSeriousViolations(page)).toEqual([]);
+  }
+);

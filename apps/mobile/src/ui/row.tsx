@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   // With large system text, the value moves below the label.
   wraps: { flexWrap: 'wrap', rowGap: 0 },
   label: { flexGrow: 1, flexShrink: 0 },
-  value: { flexShrink: 0, textAlign: 'right' },
+  value: { flexShrink: 0 },
   shrinks: { flexShrink: 1, minWidth: 0 },
 });
