@@ -1,9 +1,13 @@
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 
-// commander is CommonJS and requires Node's own modules, which an ES module can't do unaided.
-const REQUIRE_SHIM =
-  "import { createRequire } from 'node:module';\nconst require = createRequire(import.meta.url);";
+// ES modules lack the CommonJS variables that commander and write-file-atomic use.
+const COMMONJS_SHIM = [
+  "import { createRequire } from 'node:module';",
+  "import { fileURLToPath } from 'node:url';",
+  'const require = createRequire(import.meta.url);',
+  'const __filename = fileURLToPath(import.meta.url);',
+].join('\n');
 
 /** The connector as the text of one ES module that needs only Node. */
 export async function bundleConnector(): Promise<string> {
@@ -14,7 +18,7 @@ export async function bundleConnector(): Promise<string> {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    banner: { js: REQUIRE_SHIM },
+    banner: { js: COMMONJS_SHIM },
     write: false,
   });
   return outputFiles.map(file => file.text).join('');

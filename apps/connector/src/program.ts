@@ -3,8 +3,8 @@ import { Command, CommanderError, InvalidArgumentError, Option } from 'commander
 import type { ChatSource } from './chat-source';
 import { ConnectorError, errorCode } from './errors';
 import type { Host } from './host';
+import { createDirectorySource } from './lm-studio/directory-source';
 import { findChatFolder } from './lm-studio/find-chat-folder';
-import { folderSource } from './lm-studio/folder-source';
 import { parseWebUiAddress } from './open-webui/address';
 import { apiSource } from './open-webui/api-source';
 import { exportSource } from './open-webui/export-source';
@@ -89,8 +89,8 @@ function createProgram(host: Host, onEnd: (sentAll: boolean) => void): Command {
     .description("Send the chats in LM Studio's folder.")
     .option('--dir <path>', "the chats' folder, if it isn't found by itself")
     .action(async (options: SyncOptions & { dir?: string }) => {
-      const source = folderSource(options.dir ?? (await findChatFolder(host.homeDir)), host);
-      onEnd(await sync(host, 'lm-studio', source, options));
+      const directory = options.dir ?? (await findChatFolder(host.homeDir));
+      onEnd(await sync(host, 'lm-studio', createDirectorySource(directory, host), options));
     });
 
   syncCommand(program, 'open-webui')

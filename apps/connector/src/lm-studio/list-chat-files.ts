@@ -1,7 +1,7 @@
 import { readdir, realpath, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LM_STUDIO_SUFFIX } from '@aforesaid/importers';
-import { ConnectorError, errorCode, unlessMissing } from '../errors';
+import { errorCode, unlessMissing } from '../errors';
 
 export interface ChatFile {
   path: string;
@@ -10,43 +10,39 @@ export interface ChatFile {
 }
 
 export interface Listing {
-  /** Newest first. */
+  /** Sorted by mtime, newest first. */
   files: ChatFile[];
-  closed: { path: string; code: string }[];
+  /** Paths that could not be read, with their system error codes. */
+  errors: { path: string; code: string }[];
 }
 
-/** Walks the sidebar's folders, which are real ones. Links are followed, each folder once. */
-export async function listChatFiles(root: string): Promise<Listing> {
-  if (!(await unlessMissing(stat(root)))?.isDirectory()) {
-    throw new ConnectorError(
-      `There is no folder at ${root}. Give LM Studio's chat folder with --dir.`
-    );
-  }
-  const listing: Listing = { files: [], closed: [] };
-  const walked = new Set<string>();
+/** Lists chat files recursively. Symlinks are followed, and each directory is visited once. */
+export async function listChatFiles(rootDirectory: string): Promise<Listing> {
+  const listing: Listing = { files: [], errors: [] };
+  const visitedDirectories = new Set<string>();
 
-  async function walk(folder: string): Promise<void> {
-    const target = await realpath(folder);
-    if (walked.has(target)) return;
-    walked.add(target);
-    // macOS keeps a file's metadata in a twin named "._…" on other systems' disks.
-    const names = (await readdir(folder)).filter(name => !name.startsWith('._'));
-    await Promise.all(names.map(name => visit(join(folder, name))));
+  async function visitDirectory(directory: string): Promise<void> {
+    const realPath = await realpath(directory);
+    if (visitedDirectories.has(realPath)) return;
+    visitedDirectories.add(realPath);
+    // On foreign file systems, macOS stores metadata in AppleDouble files named "._<name>".
+    const names = (await readdir(directory)).filter(name => !name.startsWith('._'));
+    await Promise.all(names.map(name => visitEntry(join(directory, name))));
   }
 
-  async function visit(path: string): Promise<void> {
+  async function visitEntry(path: string): Promise<void> {
     try {
       const stats = await unlessMissing(stat(path));
-      if (stats?.isDirectory()) await unlessMissing(walk(path));
+      if (stats?.isDirectory()) await unlessMissing(visitDirectory(path));
       else if (stats?.isFile() && path.endsWith(LM_STUDIO_SUFFIX)) {
         listing.files.push({ path, size: stats.size, modifiedMs: stats.mtimeMs });
       }
     } catch (error) {
-      listing.closed.push({ path, code: errorCode(error) });
+      listing.errors.push({ path, code: errorCode(error) });
     }
   }
 
-  await walk(root);
+  await visitDirectory(rootDirectory);
   listing.files.sort((a, b) => b.modifiedMs - a.modifiedMs || (a.path < b.path ? -1 : 1));
   return listing;
 }
