@@ -1,10 +1,11 @@
 import { UNKNOWN_MODEL } from '@aforesaid/contract';
-import { DateTime } from 'luxon';
+import { DateTime, Info } from 'luxon';
 
 // The interface is in English, and luxon formats English without the Intl parts that Hermes lacks.
 export const LOCALE = 'en-US';
 
 const counts = new Intl.NumberFormat(LOCALE);
+const MONTH_NAMES = Info.months('short', { locale: LOCALE });
 const BYTE_UNITS = ['KB', 'MB', 'GB', 'TB'];
 
 /** "1,204" */
@@ -30,9 +31,12 @@ export function formatDate(iso: string): string {
 }
 
 /** "Mar 12" in the current year, otherwise "Mar 12, 2026". */
-export function formatShortDate(iso: string): string {
-  const time = DateTime.fromISO(iso, { locale: LOCALE });
-  return time.year === DateTime.now().year ? time.toFormat('LLL d') : formatDate(iso);
+export function formatShortDate(isoTimestamp: string): string {
+  // Every search result calls this, and luxon's parser and formatter would take half of a card's render time.
+  const date = new Date(isoTimestamp);
+  const isCurrentYear = date.getFullYear() === new Date().getFullYear();
+  const monthAndDay = `${MONTH_NAMES[date.getMonth()]} ${date.getDate()}`;
+  return isCurrentYear ? monthAndDay : `${monthAndDay}, ${date.getFullYear()}`;
 }
 
 export function formatModel(model: string | null): string {

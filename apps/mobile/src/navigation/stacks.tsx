@@ -3,7 +3,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { ImportScreen } from '../features/import/import-screen';
 import { LocalSourcesScreen } from '../features/local-sources/local-sources-screen';
@@ -41,6 +41,7 @@ function SearchStackFrame({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function SearchStack(): ReactElement {
+  useEffect(() => ConversationScreen.preload(), []);
   return (
     <Searching.Navigator
       screenOptions={NO_HEADER}

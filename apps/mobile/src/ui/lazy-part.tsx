@@ -4,45 +4,56 @@ import { describeError } from '../lib/describe-error';
 import { ErrorState, LoadingState } from './notices';
 import { useToast } from './toast';
 
-interface Waiting<Props> {
+interface FallbackProps<Props> {
   props: Props;
   error: Error | null;
   retry(): void;
 }
 
+export interface LazyComponent<Props> {
+  (props: Props): ReactElement;
+  /** Loads the code before the first render. If that fails, the first render tries again. */
+  preload(): void;
+}
+
 /**
- * A component whose code loads on first use. Unlike `React.lazy` it can try again after a failed
- * download, and it isn't held back by the 300 ms for which Suspense keeps a fallback up.
+ * A component whose code loads on first use. Unlike `React.lazy` it can retry a failed download,
+ * and it isn't delayed by the 300 ms for which Suspense keeps a fallback visible.
  */
-function lazyPart<Props extends object>(
+function createLazyComponent<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
-  StandBy: ComponentType<Waiting<Props>>
-): ComponentType<Props> {
+  Fallback: ComponentType<FallbackProps<Props>>
+): LazyComponent<Props> {
   let Loaded: ComponentType<Props> | undefined;
 
-  return function LazyPart(props: Props): ReactElement {
+  async function loadComponent(): Promise<void> {
+    Loaded = await load();
+  }
+
+  function Lazy(props: Props): ReactElement {
     const [{ error }, setOutcome] = useState<{ error: Error | null }>({ error: null });
+    const isLoaded = Loaded !== undefined;
 
     useEffect(() => {
-      if (Loaded || error) return;
-      load().then(
-        component => {
-          Loaded = component;
-          setOutcome({ error: null });
-        },
+      if (isLoaded || error) return;
+      loadComponent().then(
+        () => setOutcome({ error: null }),
         cause => setOutcome({ error: new UnreachableError({ cause }) })
       );
-    }, [error]);
+    }, [isLoaded, error]);
 
     if (Loaded) return <Loaded {...props} />;
-    return <StandBy props={props} error={error} retry={() => setOutcome({ error: null })} />;
-  };
+    return <Fallback props={props} error={error} retry={() => setOutcome({ error: null })} />;
+  }
+
+  Lazy.preload = (): void => void loadComponent().catch(() => undefined);
+  return Lazy;
 }
 
 export function lazyScreen<Props extends object>(
   load: () => Promise<ComponentType<Props>>
-): ComponentType<Props> {
-  return lazyPart(load, ({ error, retry }) =>
+): LazyComponent<Props> {
+  return createLazyComponent(load, ({ error, retry }) =>
     error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />
   );
 }
@@ -50,8 +61,8 @@ export function lazyScreen<Props extends object>(
 /** If its code can't be fetched, the sheet says so in a toast and closes. */
 export function lazySheet<Props extends { onClose(): void }>(
   load: () => Promise<ComponentType<Props>>
-): ComponentType<Props> {
-  return lazyPart(load, function ClosedSheet({ props: { onClose }, error }) {
+): LazyComponent<Props> {
+  return createLazyComponent(load, function ClosedSheet({ props: { onClose }, error }) {
     const showToast = useToast();
     useEffect(() => {
       if (!error) return;

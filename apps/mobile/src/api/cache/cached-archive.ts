@@ -9,6 +9,10 @@ import type { Connection } from '../connection';
 import { hasStatus } from '../has-status';
 import type { OfflineCache } from './offline-cache';
 
+// Serializing a long conversation for the cache would delay its first paint.
+const LONG_MESSAGE_COUNT = 100;
+const LONG_WRITE_DELAY_MS = 500;
+
 export interface ResultPage extends SearchPage {
   /** The words that these results answer. */
   query: string;
@@ -64,7 +68,8 @@ export function createCachedArchive(
   async function fetchConversation(id: string, signal?: AbortSignal): Promise<Conversation> {
     try {
       const conversation = await api.getConversation(id, signal);
-      if (!signal?.aborted) void cache.conversations.put(id, conversation);
+      const delayMs = conversation.messageCount > LONG_MESSAGE_COUNT ? LONG_WRITE_DELAY_MS : 0;
+      if (!signal?.aborted) void cache.conversations.put(id, conversation, delayMs);
       return conversation;
     } catch (error) {
       if (hasStatus(error, 404)) await cache.forgetConversation(id);

@@ -12,7 +12,8 @@ export interface RecentStore<T> {
   /** Newest first. */
   keys(): Promise<string[]>;
   get(key: string): Promise<T | null>;
-  put(key: string, value: T): Promise<void>;
+  /** Waits `delayMs` before serializing `value`. Later changes still apply after it. */
+  put(key: string, value: T, delayMs?: number): Promise<void>;
   /** Replaces values, keeping their order. Returning the same value writes nothing. */
   update(change: (value: T) => T, isConcerned?: (key: string) => boolean): Promise<void>;
   remove(isUnwanted: (key: string) => boolean): Promise<void>;
@@ -63,7 +64,14 @@ export function createRecentStore<T>(
   return {
     keys: async () => (await readIndex()).map(entry => entry.key),
     get,
-    put: (key, value) => storage.change(writer => write(writer, key, value, 0)),
+
+    put(key, value, delayMs = 0) {
+      const delay = new Promise<void>(resolve => setTimeout(resolve, delayMs));
+      return storage.change(async writer => {
+        await delay;
+        await write(writer, key, value, 0);
+      });
+    },
 
     update: (change, isConcerned = () => true) =>
       storage.change(async writer => {

@@ -1,5 +1,5 @@
 import type { SearchResult } from '@aforesaid/contract';
-import { findMarks, parseQuery } from '@aforesaid/text';
+import { findMarks, type Query } from '@aforesaid/text';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { countOf, formatModel, formatShortDate } from '../../lib/format';
@@ -10,13 +10,14 @@ import type { ResultFocus } from './use-search-keys';
 interface ResultCardProps {
   result: SearchResult;
   query: string;
+  parsedQuery: Query;
   isOpen: boolean;
   focus: ResultFocus;
   onOpen(result: SearchResult, query: string): void;
 }
 
 export const ResultCard = memo(function ResultCard(props: ResultCardProps): ReactElement {
-  const { result, query, isOpen, focus, onOpen } = props;
+  const { result, query, parsedQuery, isOpen, focus, onOpen } = props;
   const { title, snippet, matchCount } = result;
   const styles = useStyles();
 
@@ -31,7 +32,7 @@ export const ResultCard = memo(function ResultCard(props: ResultCardProps): Reac
       <Card style={[styles.card, isOpen && styles.open]}>
         <View style={styles.titleLine}>
           <Text variant="strong" numberOfLines={2} style={styles.fills}>
-            <MarkedText text={title} marks={findMarks(title, parseQuery(query))} />
+            <MarkedText text={title} marks={findMarks(title, parsedQuery)} />
           </Text>
           <Text variant="detail" color="muted">
             {formatShortDate(result.createdAt)}

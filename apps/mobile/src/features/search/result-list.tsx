@@ -1,5 +1,6 @@
 import type { SearchResult } from '@aforesaid/contract';
-import { useCallback, type ReactElement } from 'react';
+import { parseQuery } from '@aforesaid/text';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { describeError } from '../../lib/describe-error';
 import { useServices } from '../../services';
@@ -29,18 +30,20 @@ export function ResultList({
   const { openId, open } = route;
   const { found } = search;
   const query = found?.query ?? '';
+  const parsedQuery = useMemo(() => parseQuery(query), [query]);
 
   const renderItem = useCallback(
     ({ item }: { item: SearchResult }) => (
       <ResultCard
         result={item}
         query={query}
+        parsedQuery={parsedQuery}
         isOpen={item.conversationId === openId}
         focus={focus}
         onOpen={open}
       />
     ),
-    [query, openId, focus, open]
+    [query, parsedQuery, openId, focus, open]
   );
 
   return (

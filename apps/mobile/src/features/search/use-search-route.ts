@@ -1,6 +1,6 @@
 import type { SearchResult } from '@aforesaid/contract';
 import { CommonActions, useNavigationState } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import type {
   ConversationParams,
@@ -36,17 +36,23 @@ export function useSearchRoute({
     navigation.dispatch({ ...CommonActions.setParams(carried), source: conversation.key });
   }
 
+  // Read through a ref, so that a new query doesn't re-render every result card through `open`.
+  const paramsRef = useRef(params);
+  useEffect(() => {
+    paramsRef.current = params;
+  }, [params]);
+
   const open = useCallback(
     ({ conversationId, ordinal }: SearchResult, query: string) => {
       Keyboard.dismiss();
       navigation.navigate('Conversation', {
-        ...params,
+        ...paramsRef.current,
         q: query || undefined,
         id: conversationId,
         at: ordinal ?? undefined,
       });
     },
-    [navigation, params]
+    [navigation]
   );
 
   const openId = (conversation?.params as ConversationParams | undefined)?.id;
