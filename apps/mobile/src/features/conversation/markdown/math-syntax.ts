@@ -1,4 +1,4 @@
-import type { MarkedExtension } from 'marked';
+import type { MarkedExtension, Token } from 'marked';
 
 export interface MathToken {
   type: 'math';
@@ -20,12 +20,16 @@ const EVERY_FORMULA = new RegExp(`${DISPLAY}|${PARENTHESES}|${DOLLARS}`, 'g');
 const TEX_SIGN = /\\[a-zA-Z]|[=^]|(?<!\\)_/;
 const SPACED_WORD = /\s([a-z]{3,}|to|or)(\s|$)|^[a-z]{3,}\s/i;
 const NOT_ALGEBRA = /[^\P{L}a-zα-ω]|\*\*|^[^a-z\dα-ω]*$|[-/(,]$/iu;
+/** The text between the dollar signs of "$5 in US$" or "$5 (US$)". */
+const AMOUNT_THEN_CURRENCY = /^[\d.,]+\w?\s+[a-z]{2}|\([^)\]]*$/i;
 
-/** Dollars also stand round prices, and `\[` is also how Markdown escapes a bracket. */
+/** Distinguishes TeX from prices (`$`) and from Markdown's escaped brackets (`\[`). */
 function isFormula(raw: string, tex: string): boolean {
   if (raw.startsWith('\\(')) return true;
   if (raw.startsWith('\\[')) return TEX_SIGN.test(tex) || /^\s+\S/.test(tex);
-  const isAlgebra = !SPACED_WORD.test(tex) && !NOT_ALGEBRA.test(tex);
+  const isAlgebra = ![SPACED_WORD, NOT_ALGEBRA, AMOUNT_THEN_CURRENCY].some(pattern =>
+    pattern.test(tex)
+  );
   if (raw.startsWith('$$')) return TEX_SIGN.test(tex) || isAlgebra;
 
   const isPadded = tex.startsWith(' ');
@@ -41,7 +45,13 @@ function readFormula(pattern: RegExp, source: string): MathToken | undefined {
   return { type: 'math', raw, tex: tex.trim(), mode };
 }
 
-/** Teaches marked `$…$`, `$$…$$`, `\(…\)` and `\[…\]`. */
+function tokenizeInlineFormula(source: string, previousTokens: Token[]): MathToken | undefined {
+  const previousCharacter = previousTokens.at(-1)?.raw.at(-1) ?? '';
+  const isCurrency = /^\$[^$\\^_]/.test(source) && /[A-Z\d]/.test(previousCharacter);
+  return isCurrency ? undefined : readFormula(FORMULA, source);
+}
+
+/** A marked extension for `$…$`, `$$…$$`, `\(…\)` and `\[…\]`. */
 export const mathSyntax: MarkedExtension = {
   extensions: [
     {
@@ -54,11 +64,7 @@ export const mathSyntax: MarkedExtension = {
       name: 'math',
       level: 'inline',
       start: source => source.search(/\$|\\[([]/),
-      tokenizer(source, tokens) {
-        const isCurrency =
-          /^\$[^$\\^_]/.test(source) && /[A-Z\d]/.test(tokens.at(-1)?.raw.at(-1) ?? '');
-        return isCurrency ? undefined : readFormula(FORMULA, source);
-      },
+      tokenizer: tokenizeInlineFormula,
     },
   ],
   hooks: {
