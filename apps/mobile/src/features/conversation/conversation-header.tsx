@@ -3,11 +3,9 @@ import type { Query } from '@aforesaid/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../api/session-provider';
-import { countOf, formatDate, formatModel } from '../../lib/format';
-import { BackLink, COLUMN_WIDTH, GUTTER, Note, SourceBadge, Text, useIsWide } from '../../ui';
+import { BackLink, COLUMN_WIDTH, GUTTER, Note, useIsWide } from '../../ui';
 import { ConversationActions } from './conversation-actions';
-import { Marker } from './markdown/marker';
-import { Spans } from './markdown/span-view';
+import { ConversationSummary } from './conversation-summary';
 
 interface ConversationHeaderProps {
   conversation: Conversation | undefined;
@@ -22,7 +20,7 @@ export function ConversationHeader({
 }: ConversationHeaderProps): ReactElement {
   const isWide = useIsWide();
   const isOnline = useIsOnline();
-  const summary = conversation && <Summary conversation={conversation} query={query} />;
+  const summary = conversation && <ConversationSummary conversation={conversation} query={query} />;
   return (
     <View style={[styles.header, isWide && styles.wideHeader]}>
       <View style={styles.bar}>
@@ -33,35 +31,6 @@ export function ConversationHeader({
       </View>
       {!isWide && summary}
       {conversation && !isOnline && <Note>Deleting needs a connection.</Note>}
-    </View>
-  );
-}
-
-function Summary({
-  conversation,
-  query,
-}: {
-  conversation: Conversation;
-  query: Query;
-}): ReactElement {
-  const { title, source, model, createdAt, messageCount } = conversation;
-  // A local model can be named by its whole path.
-  const facts = [
-    formatModel(model).split('/').at(-1),
-    formatDate(createdAt),
-    countOf(messageCount, 'message'),
-  ];
-  return (
-    <View style={styles.summary}>
-      <Text role="heading" variant="heading" numberOfLines={2}>
-        <Spans spans={new Marker(query).mark([{ text: title }])} />
-      </Text>
-      <View style={styles.facts}>
-        <SourceBadge source={source} />
-        <Text variant="detail" color="muted" style={styles.lead}>
-          {facts.join(' · ')}
-        </Text>
-      </View>
     </View>
   );
 }
@@ -78,6 +47,4 @@ const styles = StyleSheet.create({
   wideHeader: { paddingTop: 24 },
   bar: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   lead: { flex: 1 },
-  summary: { gap: 6 },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

@@ -2,8 +2,9 @@ import type { Conversation } from '@aforesaid/contract';
 import type { Query } from '@aforesaid/text';
 import MessageSquareDashed from 'lucide-react-native/icons/message-square-dashed';
 import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState, GUTTER, LoadingState, useIsWide } from '../../ui';
+import { EmptyState, GUTTER, makeStyles, useIsWide } from '../../ui';
 import { MATCH_BAR_SPACE, MatchBar } from './matches/match-bar';
 import { useMatches } from './matches/use-matches';
 import { MessageList } from './messages/message-list';
@@ -24,6 +25,7 @@ export function ConversationReader({
   query,
   at,
 }: ConversationReaderProps): ReactElement {
+  const styles = useStyles();
   const messages = useMemo(() => conversation.messages.map(toRows), [conversation.messages]);
   const [isShown, setIsShown] = useState(false);
   const matches = useMatches({ conversation, messages, query, at, canCount: isShown });
@@ -40,9 +42,8 @@ export function ConversationReader({
       />
     );
   }
-  if (matches.isLanding) return <LoadingState label="Loading the conversation" />;
   return (
-    <>
+    <View style={styles.reader}>
       <MessageList
         messages={messages}
         query={query}
@@ -51,6 +52,10 @@ export function ConversationReader({
         onReady={() => setIsShown(true)}
       />
       {hasBar && <MatchBar words={words} matches={matches} bottom={bottom} />}
-    </>
+    </View>
   );
 }
+
+const useStyles = makeStyles(colors => ({
+  reader: { flex: 1, borderTopWidth: 1, borderColor: colors.border },
+}));

@@ -3,6 +3,7 @@ import { parseQuery } from '@aforesaid/text';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasStatus } from '../../api/has-status';
+import { useArchiveChanged } from '../../api/use-archive-changed';
 import { useConversation } from '../../api/use-conversation';
 import type { SearchStackScreenProps } from '../../navigation/routes';
 import { Button, EmptyState, ErrorState, LoadingState } from '../../ui';
@@ -20,7 +21,13 @@ export function ConversationScreen({
   // 400 answers an address whose id was cut short or mistyped.
   const isGone = hasStatus(error, 404) || hasStatus(error, 400);
   const conversation = isGone ? undefined : data;
-  const leave = () => navigation.popTo('Search', search);
+  const archiveChanged = useArchiveChanged();
+
+  function returnToSearch(): void {
+    navigation.popTo('Search', search);
+    // After a deletion on another device, the loaded results still list the conversation.
+    if (isGone) void archiveChanged({ deletedConversation: id });
+  }
 
   function renderBody(): ReactElement {
     if (conversation)
@@ -33,14 +40,14 @@ export function ConversationScreen({
         title="Conversation not found"
         message="It was deleted, or it belongs to another account."
       >
-        <Button label="Go to Search" variant="secondary" onPress={leave} />
+        <Button label="Go to Search" variant="secondary" onPress={returnToSearch} />
       </EmptyState>
     );
   }
 
   return (
     <View key={id} style={styles.screen}>
-      <ConversationHeader conversation={conversation} query={query} onLeave={leave} />
+      <ConversationHeader conversation={conversation} query={query} onLeave={returnToSearch} />
       {renderBody()}
     </View>
   );

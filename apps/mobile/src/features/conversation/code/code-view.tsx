@@ -6,6 +6,7 @@ import type { CodeBlock, CodeExcerpt } from '../markdown/blocks';
 import { SideScroll } from '../markdown/side-scroll';
 import { Spans } from '../markdown/span-view';
 import { overlay, type Overlay } from '../markdown/spans';
+import { runWhenScrollIdle } from '../scroll-idle';
 import { grammarFor } from './grammars';
 
 /** Code further down a block than this stays plain. */
@@ -38,8 +39,10 @@ function useCodeColors(excerpt: CodeExcerpt): Overlay[] {
   const { data = NO_COLORS } = useQuery({
     queryKey: ['code-colors', grammar && [grammar, scheme, start, code.slice(0, end)]],
     queryFn: grammar
-      ? async ({ signal }) =>
-          (await import('./color-code')).colorCode(excerpt, grammar, scheme, signal)
+      ? async ({ signal }) => {
+          const { colorCode } = await runWhenScrollIdle(() => import('./color-code'), signal);
+          return colorCode(excerpt, grammar, scheme, signal);
+        }
       : skipToken,
     staleTime: Infinity,
   });

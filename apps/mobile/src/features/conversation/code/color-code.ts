@@ -3,9 +3,9 @@ import { createJavaScriptRegexEngine } from 'shiki/engine/javascript';
 import githubDark from 'shiki/themes/github-dark.mjs';
 import githubLight from 'shiki/themes/github-light.mjs';
 import type { Scheme } from '../../../ui';
-import { inTurn } from '../in-turn';
 import type { CodeExcerpt } from '../markdown/blocks';
 import type { Overlay } from '../markdown/spans';
+import { runWhenScrollIdle } from '../scroll-idle';
 import { GRAMMARS, type Grammar } from './grammars';
 
 /** Longer lines are minified code or data, on which some grammars are very slow. */
@@ -28,7 +28,10 @@ const highlighter = createHighlighterCoreSync({
 });
 const loaded: Partial<Record<Grammar, Promise<void>>> = {};
 
-/** The colours of an excerpt, counted from its start. Works a few lines per tick. */
+/**
+ * Returns colour ranges relative to `excerpt.start`. Pauses during scrolling, because the first use
+ * of a large grammar pattern blocks the thread for several frames.
+ */
 export async function colorCode(
   excerpt: CodeExcerpt,
   grammar: Grammar,
@@ -51,7 +54,7 @@ export async function colorCode(
   let lineStart = -excerpt.start;
   // The lines before the excerpt decide whether it starts inside a comment or a string.
   for (const line of excerpt.code.slice(0, excerpt.end).split('\n')) {
-    const tokens = await inTurn(
+    const tokens = await runWhenScrollIdle(
       () => highlighter.codeToTokensBase(line, { ...options, grammarState }),
       signal
     );
@@ -70,6 +73,6 @@ async function compilePatterns(rules: object): Promise<void> {
   for (const [field, value] of Object.entries(rules)) {
     if (typeof value === 'object' && value !== null) await compilePatterns(value);
     else if (PATTERN_FIELDS.has(field))
-      await inTurn(() => engine.createScanner([value]).findNextMatchSync(' ', 0, 0));
+      await runWhenScrollIdle(() => engine.createScanner([value]).findNextMatchSync(' ', 0, 0));
   }
 }

@@ -6,10 +6,13 @@ import { Icon, makeStyles, Text } from '../../../ui';
 import { CodeView } from '../code/code-view';
 import { DisplayFormula } from '../math/formula';
 import type { Block, ListBlock, QuoteBlock } from './blocks';
+import { RIGHT_TO_LEFT_MARK } from './direction';
 import { TableView } from './table-view';
 import { TextView } from './text-view';
 
 export const BLOCK_GAP = 10;
+/** As wide as a digit, so that "9." and "10." align. */
+const FIGURE_SPACE = '\u2007';
 
 interface BlocksViewProps {
   blocks: Block[];
@@ -61,12 +64,16 @@ function QuoteView({ block }: { block: QuoteBlock }): ReactElement {
 
 function ListView({ block: { items, isRtl } }: { block: ListBlock }): ReactElement {
   const styles = useStyles();
+  const markerLength = items.at(-1)?.marker.length ?? 0;
   return (
     <View role="list" style={styles.list}>
       {items.map(({ marker, isDone, blocks }, index) => (
         <View key={index} role="listitem" style={[styles.item, isRtl && styles.reversed]}>
           {isDone === undefined ? (
-            <Text style={[styles.marker, isRtl && styles.rightToLeft]}>{marker}</Text>
+            <Text style={styles.marker}>
+              {isRtl && RIGHT_TO_LEFT_MARK}
+              {marker.padStart(markerLength, FIGURE_SPACE)}
+            </Text>
           ) : (
             <View accessible role="img" aria-label={isDone ? 'Done' : 'To do'} style={styles.box}>
               <Icon
@@ -94,6 +101,5 @@ const useStyles = makeStyles(colors => ({
   item: { flexDirection: 'row', gap: 8 },
   reversed: { flexDirection: 'row-reverse' },
   marker: { fontVariant: ['tabular-nums'] },
-  rightToLeft: { writingDirection: 'rtl' },
   box: { paddingTop: 2 },
 }));

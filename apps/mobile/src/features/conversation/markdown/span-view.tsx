@@ -1,5 +1,11 @@
 import { useContext, type ReactElement } from 'react';
-import { Text, type GestureResponderEvent, type StyleProp, type TextStyle } from 'react-native';
+import {
+  Platform,
+  Text,
+  type GestureResponderEvent,
+  type StyleProp,
+  type TextStyle,
+} from 'react-native';
 import { useServices } from '../../../services';
 import { FONTS, makeStyles, tint, useColors, useToast } from '../../../ui';
 import { CurrentMarkContext, MatchAnchor } from '../matches/match-anchor';
@@ -7,14 +13,21 @@ import { InlineFormula } from '../math/formula';
 import { InkContext } from './ink';
 import type { Span } from './spans';
 
-/** The inside of a block of text. */
+/**
+ * iOS takes a paragraph's line height and alignment from its first character, and an inline view
+ * has no text attributes. A zero-width space before the view supplies them.
+ */
+const INLINE_VIEW_PREFIX = Platform.OS === 'ios' ? '\u200b' : null;
+
+/** The children of a `Text`. */
 export function Spans({ spans }: { spans: Span[] }): ReactElement {
   const currentMark = useContext(CurrentMarkContext);
-  const anchored = spans.findIndex(({ mark }) => mark === currentMark);
+  const anchorIndex = spans.findIndex(({ mark }) => mark === currentMark);
   return (
     <>
       {spans.flatMap((span, index) => [
-        index === anchored && <MatchAnchor key="anchor" />,
+        index === anchorIndex || span.math ? INLINE_VIEW_PREFIX : null,
+        index === anchorIndex && <MatchAnchor key="anchor" />,
         <SpanView key={index} span={span} isCurrent={span.mark === currentMark} />,
       ])}
     </>

@@ -20,7 +20,7 @@ export function TableView({ block }: { block: TableBlock }): ReactElement {
 
   return (
     <View style={styles.frame}>
-      <SideScroll>
+      <SideScroll isRtl={block.isRtl}>
         <View role="table">
           {block.rows.map((cells, row) => (
             <View

@@ -2,6 +2,7 @@ import { useContext, type ReactElement } from 'react';
 import { Platform, StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { Text } from '../../../ui';
 import type { TextBlock } from './blocks';
+import { addDirectionMarks } from './direction';
 import { InkContext } from './ink';
 import { Spans } from './span-view';
 
@@ -11,7 +12,9 @@ interface TextViewProps {
 }
 
 export function TextView({ block, style }: TextViewProps): ReactElement {
-  const { spans, isRtl, headingLevel } = block;
+  const { isRtl, headingLevel } = block;
+  // Android ignores `writingDirection` and takes each line's direction from its first letter.
+  const spans = Platform.OS === 'android' ? addDirectionMarks(block.spans, isRtl) : block.spans;
   // The conversation's title is the only first-level heading.
   const heading =
     headingLevel && ({ role: 'heading', 'aria-level': Math.min(headingLevel + 1, 6) } as const);

@@ -1,4 +1,4 @@
-import { findMarks, type Query } from '@aforesaid/text';
+import { findMarks, type Query, type Term } from '@aforesaid/text';
 import { inTurn } from '../in-turn';
 import { readPiece, sourceOf } from '../messages/read-piece';
 import type { PieceRow } from '../messages/rows';
@@ -16,17 +16,11 @@ export interface MatchingRow extends Omit<Match, 'mark'> {
   before: number;
 }
 
-/** Where to land in a message: the first piece with most of the query, at its longest term. */
-export async function findLanding(
-  pieces: PieceRow[],
-  query: Query,
-  signal?: AbortSignal
-): Promise<Match | null> {
-  const weights: number[] = [];
-  for (const row of pieces) weights.push(await inTurn(() => weigh(sourceOf(row), query), signal));
-  const row = pieces[indexOfLargest(weights)];
+/** The match to open a message at: the longest term in the first piece with most of the query. */
+export function findInitialMatch(pieces: PieceRow[], query: Query): Match | null {
+  const row = pieces[findBestIndex(pieces.map(sourceOf), query)];
   if (!row) return null;
-  const mark = indexOfLargest(readPiece(row, query).matches.map(text => weigh(text, query)));
+  const mark = findBestIndex(readPiece(row, query).matches, query);
   return { ordinal: row.message.ordinal, rowKey: row.key, mark };
 }
 
@@ -69,14 +63,23 @@ function countMatches(row: PieceRow, query: Query): number {
   return Math.max(1, readPiece(row, query).matches.length);
 }
 
-/** How many of the query's letters belong to terms that the text holds. */
-function weigh(text: string, query: Query): number {
-  return query.required
-    .filter(term => findMarks(text, { required: [term], excluded: [] }).length > 0)
-    .flat()
-    .reduce((letters, word) => letters + word.text.length, 0);
+/** The index of the first text that lacks the fewest characters of the query's terms. */
+function findBestIndex(texts: string[], query: Query): number {
+  // Long terms are the rarest, so testing them first rejects most texts without tokenizing them.
+  const terms = [...query.required].sort((a, b) => getTermLength(b) - getTermLength(a));
+  let best = { index: 0, missingLength: Infinity };
+  texts.forEach((text, index) => {
+    let missingLength = 0;
+    for (const term of terms) {
+      if (missingLength >= best.missingLength) return;
+      const isMissing = findMarks(text, { required: [term], excluded: [] }).length === 0;
+      if (isMissing) missingLength += getTermLength(term);
+    }
+    if (missingLength < best.missingLength) best = { index, missingLength };
+  });
+  return best.index;
 }
 
-function indexOfLargest(values: number[]): number {
-  return values.reduce((best, value, index) => (value > (values[best] ?? 0) ? index : best), 0);
+function getTermLength(term: Term): number {
+  return term.reduce((length, word) => length + word.text.length, 0);
 }

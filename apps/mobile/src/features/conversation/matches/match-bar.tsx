@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { countOf, formatCount } from '../../../lib/format';
 import { GUTTER, IconButton, StatusPill, Text } from '../../../ui';
 import type { Matches } from './use-matches';
@@ -17,6 +17,14 @@ interface MatchBarProps {
 
 export function MatchBar({ words, matches, bottom }: MatchBarProps): ReactElement {
   const arrow = { color: 'text', size: 20, disabled: !matches.total } as const;
+  const countLabel = describeCount(matches);
+  const isCounted = matches.total !== null;
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (isCounted && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(countLabel);
+  }, [isCounted, countLabel]);
+
   return (
     <View style={[styles.dock, { bottom }]}>
       <StatusPill style={styles.bar}>
@@ -24,7 +32,7 @@ export function MatchBar({ words, matches, bottom }: MatchBarProps): ReactElemen
           “{words.trim()}”
         </Text>
         <Text variant="detail" color="muted" aria-live="polite" style={styles.count}>
-          {describeCount(matches)}
+          {countLabel}
         </Text>
         <IconButton
           {...arrow}

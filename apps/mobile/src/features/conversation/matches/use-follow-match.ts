@@ -1,19 +1,20 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useMemo, type RefObject } from 'react';
 import type { View } from 'react-native';
+import type { Match } from './find-matches';
 
 /** The shares of the list's height that are kept clear above and below a match. */
 const CLEAR_ABOVE = 0.15;
 const CLEAR_BELOW = 0.4;
 
-export interface MatchPlace {
-  rowKey: string;
+export interface MatchTarget {
+  match: Match;
   row: View;
   anchor: View;
 }
 
 interface MatchFollower {
-  follow(place: MatchPlace): void;
+  follow(target: MatchTarget): void;
   /** Call when the list has finished its own first scroll, which ours would cut short. */
   start(): void;
   realign(): void;
@@ -26,16 +27,17 @@ export function useFollowMatch(list: RefObject<LegendListRef | null>): MatchFoll
 }
 
 function createFollower(list: RefObject<LegendListRef | null>): MatchFollower {
-  let followed: MatchPlace | null = null;
+  let followed: MatchTarget | null = null;
+  let releasedMatch: Match | null = null;
   let hasStarted = false;
 
   function realign(): void {
-    const place = followed;
-    if (!hasStarted || !place) return;
-    place.anchor.measureLayout(place.row, (_left, top) => {
+    const target = followed;
+    if (!hasStarted || !target) return;
+    target.anchor.measureLayout(target.row, (_left, top) => {
       const state = list.current?.getState();
-      const index = state?.indexByKey(place.rowKey);
-      if (place !== followed || !state || index === undefined) return;
+      const index = state?.indexByKey(target.match.rowKey);
+      if (target !== followed || !state || index === undefined) return;
       void list.current?.scrollIndexIntoView({
         index,
         itemOffset: top,
@@ -50,8 +52,10 @@ function createFollower(list: RefObject<LegendListRef | null>): MatchFollower {
 
   return {
     realign,
-    follow(place) {
-      followed = place;
+    follow(target) {
+      // A resize reports the same match again, which must not undo the user's scrolling.
+      if (target.match === releasedMatch) return;
+      followed = target;
       realign();
     },
     start() {
@@ -59,6 +63,7 @@ function createFollower(list: RefObject<LegendListRef | null>): MatchFollower {
       realign();
     },
     release() {
+      if (followed) releasedMatch = followed.match;
       followed = null;
     },
   };

@@ -1,10 +1,10 @@
 import type { Conversation } from '@aforesaid/contract';
 import type { Query } from '@aforesaid/text';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 import type { MessageRows } from '../messages/rows';
 import {
-  findLanding,
+  findInitialMatch,
   findMatchingRows,
   neighbourOf,
   positionOf,
@@ -16,14 +16,13 @@ interface MatchOptions {
   conversation: Conversation;
   messages: MessageRows[];
   query: Query;
-  /** The ordinal of the message to land on. */
+  /** The ordinal of the message to open at. */
   at: number | undefined;
-  /** Counting reads the whole conversation, so it waits until the landing is on screen. */
+  /** Counting reads the whole conversation, so it waits until the first rows are on screen. */
   canCount: boolean;
 }
 
 export interface Matches {
-  isLanding: boolean;
   current: Match | null;
   position: number | null;
   /** Null until all are counted. */
@@ -32,18 +31,13 @@ export interface Matches {
 }
 
 export function useMatches({ conversation, messages, query, at, canCount }: MatchOptions): Matches {
-  const subject = [conversation.id, conversation.updatedAt, messages.length, query];
-  const target = messages.find(({ ordinal }) => ordinal === at);
+  const initialMatch = useMemo(() => {
+    const message = messages.find(({ ordinal }) => ordinal === at);
+    return findInitialMatch(message?.pieces ?? [], query);
+  }, [messages, query, at]);
 
-  const landing = useQuery({
-    queryKey: ['landing', subject, at],
-    queryFn: ({ signal }) => findLanding(target?.pieces ?? [], query, signal),
-    placeholderData: keepPreviousData,
-    staleTime: Infinity,
-    gcTime: 0,
-  });
   const { data: rows } = useQuery({
-    queryKey: ['matches', subject],
+    queryKey: ['matches', conversation.id, conversation.updatedAt, messages.length, query],
     queryFn: ({ signal }) =>
       findMatchingRows(
         messages.flatMap(({ pieces }) => pieces),
@@ -57,10 +51,9 @@ export function useMatches({ conversation, messages, query, at, canCount }: Matc
 
   const [stepped, setStepped] = useState<{ query: Query; at?: number; match: Match | null }>();
   const hasStepped = stepped?.query === query && Object.is(stepped.at, at);
-  const current = hasStepped ? stepped.match : (landing.data ?? null);
+  const current = hasStepped ? stepped.match : initialMatch;
 
   return {
-    isLanding: landing.isPending,
     current,
     position: positionOf(rows ?? [], current),
     total: rows ? totalOf(rows) : null,

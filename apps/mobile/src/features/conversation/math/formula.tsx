@@ -7,30 +7,48 @@ import { inTurn } from '../in-turn';
 import { SideScroll } from '../markdown/side-scroll';
 import type { Span } from '../markdown/spans';
 import { CurrentMarkContext, MatchAnchor } from '../matches/match-anchor';
+import { splitFormula } from './split-formula';
 import type { Drawing } from './typeset';
 
 /** At this size TeX's small letters are about as tall as those of the text round them. */
 const EM = 17;
-/** How far a formula may hang below its line before it would touch the next. */
-const MAX_HANG_EM = 0.4;
+/** A larger descent would overlap the next line. */
+const MAX_DESCENT_EM = 0.4;
+/** The width of a list item on a 320-point screen. */
+const MAX_UNBROKEN_EM = 13;
 
 interface FormulaProps {
   span: Span;
 }
 
-/** Stands in a line of text, where a view's lower edge rests on the baseline. */
+/** A formula that could overflow a narrow screen is rendered in segments, so that it wraps. */
 export function InlineFormula({ span }: FormulaProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const widthEm = (useDrawing(span)?.width ?? 0) * fontScale;
+  const segments = widthEm > MAX_UNBROKEN_EM ? splitFormula(span.text) : [span.text];
+  return (
+    <>
+      {segments.map((text, index) => (
+        <InlineSegment key={index} span={{ ...span, text }} em={EM * fontScale} />
+      ))}
+    </>
+  );
+}
+
+/** An inline view's bottom edge is on the baseline, so the descenders overflow the view. */
+function InlineSegment({ span, em }: FormulaProps & { em: number }): ReactElement {
   const styles = useStyles();
-  const em = EM * useWindowDimensions().fontScale;
   const drawing = useDrawing(span);
   if (!drawing) return <Source span={span} />;
-  const height = (drawing.height - Math.min(drawing.depth, MAX_HANG_EM)) * em;
+  const height = drawing.height * em;
+  const descent = Math.min(drawing.depth, MAX_DESCENT_EM) * em;
   return (
-    <View style={[styles.inline, { width: drawing.width * em, height }]}>
+    <View style={[styles.inline, { width: drawing.width * em, height: height - descent }]}>
+      {/* Positioned from the bottom: with large system text, Android enlarges inline views. */}
       <Picture
         span={span}
         svg={drawing.svg}
-        style={[styles.hanging, { height: drawing.height * em }]}
+        style={[styles.inlinePicture, { height, bottom: -descent }]}
       />
     </View>
   );
@@ -102,7 +120,7 @@ function Source({ span }: FormulaProps): ReactElement {
 
 const useStyles = makeStyles(colors => ({
   inline: { maxWidth: '100%' },
-  hanging: { position: 'absolute', top: 0, left: 0, right: 0 },
+  inlinePicture: { position: 'absolute', left: 0, right: 0 },
   display: { alignItems: 'center', paddingVertical: 4 },
   marked: { backgroundColor: colors.match, borderRadius: 3 },
 }));

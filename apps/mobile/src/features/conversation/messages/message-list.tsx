@@ -5,13 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH, GUTTER } from '../../../ui';
 import type { Match } from '../matches/find-matches';
 import { useFollowMatch } from '../matches/use-follow-match';
+import { recordScroll } from '../scroll-idle';
+import { AnswerFooter } from './answer-footer';
 import { Fold } from './fold';
 import { PieceView } from './piece-view';
 import type { MessageRows, Row } from './rows';
 import { useOpenMessages } from './use-open-messages';
 
 /** Leaves the end of the message before the match in view. */
-const LANDING_OFFSET = 140;
+const INITIAL_VIEW_OFFSET = 140;
 
 interface MessageListProps {
   messages: MessageRows[];
@@ -31,10 +33,12 @@ export function MessageList({
   const list = useRef<LegendListRef>(null);
   const follower = useFollowMatch(list);
   const { rows, toggle } = useOpenMessages(messages, current);
-  const [landingIndex] = useState(() => rows.findIndex(({ key }) => key === current?.rowKey));
+  const [initialIndex] = useState(() => rows.findIndex(({ key }) => key === current?.rowKey));
   // The current match's row is drawn even off screen, so that the match can be measured.
   const alwaysRender = useMemo(() => ({ keys: current ? [current.rowKey] : [] }), [current]);
 
+  // The initial scroll starts at mount, before the list reports any scroll event.
+  useEffect(recordScroll, []);
   useEffect(() => follower.release, [follower, current]);
 
   const onToggle = useCallback(
@@ -55,10 +59,11 @@ export function MessageList({
             row={row}
             query={query}
             match={current?.ordinal === row.message.ordinal ? current : null}
-            onMatchPlaced={follower.follow}
+            onMatchRendered={follower.follow}
             onToggle={onToggle}
           />
         )}
+        {row.type === 'answer' && row.isLast && <AnswerFooter message={row.message} />}
       </View>
     ),
     [query, current, follower, onToggle]
@@ -71,7 +76,7 @@ export function MessageList({
       aria-label="Messages"
       tabIndex={0}
       style={styles.list}
-      contentContainerStyle={{ paddingBottom: endSpace }}
+      contentContainerStyle={{ paddingTop: 6, paddingBottom: endSpace }}
       data={rows}
       extraData={renderItem}
       renderItem={renderItem}
@@ -81,8 +86,8 @@ export function MessageList({
       estimatedItemSize={240}
       alwaysRender={alwaysRender}
       initialScrollIndex={
-        landingIndex > 0
-          ? { index: landingIndex, viewOffset: LANDING_OFFSET, viewPosition: 0 }
+        initialIndex > 0
+          ? { index: initialIndex, viewOffset: INITIAL_VIEW_OFFSET, viewPosition: 0 }
           : undefined
       }
       onReady={() => {
@@ -90,7 +95,10 @@ export function MessageList({
         onReady();
       }}
       onItemSizeChanged={follower.realign}
+      onScroll={recordScroll}
       onUserScroll={follower.release}
+      // On Android, touching selectable text focuses it, which would scroll the list.
+      scrollsChildToFocus={false}
     />
   );
 }

@@ -6,7 +6,7 @@ import { BlocksView } from '../markdown/blocks-view';
 import { InkContext, PLAIN_INK, PROMPT_INK } from '../markdown/ink';
 import type { Match } from '../matches/find-matches';
 import { CurrentMarkContext, MatchAnchor, RevealContext } from '../matches/match-anchor';
-import type { MatchPlace } from '../matches/use-follow-match';
+import type { MatchTarget } from '../matches/use-follow-match';
 import { Bubble } from './bubble';
 import { readPiece } from './read-piece';
 import type { PieceRow } from './rows';
@@ -16,12 +16,12 @@ interface PieceViewProps {
   query: Query;
   /** The current match, if it is in any piece of this message. */
   match: Match | null;
-  onMatchPlaced(place: MatchPlace): void;
+  onMatchRendered(target: MatchTarget): void;
   onToggle(row: PieceRow): void;
 }
 
 export const PieceView = memo(function PieceView(props: PieceViewProps): ReactElement {
-  const { row, query, match, onMatchPlaced, onToggle } = props;
+  const { row, query, match, onMatchRendered, onToggle } = props;
   const frame = useRef<View>(null);
   const { blocks, matches } = useMemo(() => readPiece(row, query), [row, query]);
   const matchHere = match?.rowKey === row.key ? match : null;
@@ -29,9 +29,9 @@ export const PieceView = memo(function PieceView(props: PieceViewProps): ReactEl
   const reveal = useMemo(() => {
     if (!matchHere) return null;
     return (anchor: View) => {
-      if (frame.current) onMatchPlaced({ rowKey: matchHere.rowKey, row: frame.current, anchor });
+      if (frame.current) onMatchRendered({ match: matchHere, row: frame.current, anchor });
     };
-  }, [matchHere, onMatchPlaced]);
+  }, [matchHere, onMatchRendered]);
 
   return (
     <Bubble ref={frame} row={row} isOutlined={match !== null}>

@@ -10,7 +10,7 @@ const USUAL: TextSize = { characters: 1200, lines: 30 };
 /** A single block is cut only past this size. */
 const LARGEST: TextSize = { characters: 4000, lines: 80 };
 
-const BLOCK_START = /(?<=\n\n)(?=\S)/;
+const BLOCK_SEPARATOR = /\n\n(?=\S)/g;
 const CONTINUES_LIST_ITEM = /^\n*[ \t]/;
 const TABLE_HEADER = /^\|.{1,500}\n\|[ :|-]{1,500}\n/m;
 
@@ -56,7 +56,7 @@ function countLineEnds(text: string): number {
 }
 
 function toBlocks({ source, fenced }: Segment): Piece[] {
-  if (!fenced?.code) return source.split(BLOCK_START).flatMap(cutBlock);
+  if (!fenced?.code) return splitAtBlankLines(source).flatMap(cutBlock);
   if (fits(source, LARGEST)) return [source];
   let end = 0;
   return cutText(fenced.code, LARGEST).map(lines => {
@@ -64,6 +64,13 @@ function toBlocks({ source, fenced }: Segment): Piece[] {
     end += lines.length;
     return { ...fenced, start, end: lines.endsWith('\n') ? end - 1 : end };
   });
+}
+
+/** Keeps the separators. `split` with a lookbehind would too, but tests every character. */
+function splitAtBlankLines(text: string): string[] {
+  const starts = [0];
+  for (const match of text.matchAll(BLOCK_SEPARATOR)) starts.push(match.index + match[0].length);
+  return starts.map((start, index) => text.slice(start, starts[index + 1]));
 }
 
 /** The later pieces of a table get its header again. */

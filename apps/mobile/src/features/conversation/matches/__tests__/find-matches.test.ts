@@ -3,22 +3,28 @@ import { expect, test } from 'vitest';
 import { outline } from '../../markdown/__tests__/outline';
 import { repeat, rowsOf } from '../../messages/__tests__/messages';
 import { readPiece } from '../../messages/read-piece';
-import { findLanding, findMatchingRows, neighbourOf, positionOf, totalOf } from '../find-matches';
+import {
+  findInitialMatch,
+  findMatchingRows,
+  neighbourOf,
+  positionOf,
+  totalOf,
+} from '../find-matches';
 
 const fox = parseQuery('fox');
 const piecesOf = (...contents: string[]) =>
   contents.flatMap((content, ordinal) => rowsOf(content, { ordinal }).pieces);
 
-test('lands where most of the query is, not on its first common word', async () => {
+test('the initial match is where most of the query is, not at its first common word', () => {
   const pieces = piecesOf(`${repeat(200, () => 'to and fro', '\n\n')}\n\nhow to calibrate it`);
   const query = parseQuery('to calibrate');
-  const landing = await findLanding(pieces, query);
-  expect(landing?.rowKey).toBe(pieces.at(-1)!.key);
-  expect(readPiece(pieces.at(-1)!, query).matches[landing!.mark]).toBe('calibrate');
+  const match = findInitialMatch(pieces, query);
+  expect(match?.rowKey).toBe(pieces.at(-1)!.key);
+  expect(readPiece(pieces.at(-1)!, query).matches[match!.mark]).toBe('calibrate');
 });
 
-test('lands at the start of a message with no match', async () => {
-  expect(await findLanding(piecesOf('dog'), fox)).toEqual({ ordinal: 0, rowKey: '0:0', mark: 0 });
+test('a message without a match opens at its start', () => {
+  expect(findInitialMatch(piecesOf('dog'), fox)).toEqual({ ordinal: 0, rowKey: '0:0', mark: 0 });
 });
 
 test('steps through every match and goes round at both ends', async () => {
