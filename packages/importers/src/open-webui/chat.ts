@@ -14,7 +14,9 @@ import {
 import type { ReadOutcome } from '../export-plan';
 import { readMessage } from './message';
 
-const UNNAMED = 'New Chat';
+const DEFAULT_TITLE = 'New Chat';
+/** Shared by all temporary chats of a browser session, so it identifies none of them. */
+const TEMPORARY_CHAT_ID = /^local(:|$)/;
 
 /** In the oldest exports a record is the chat itself. */
 const chatOf = (record: Fields): Fields => (isFields(record.chat) ? record.chat : record);
@@ -45,8 +47,8 @@ export function readOpenWebUiChat(record: Fields): ReadOutcome | undefined {
   const chat = chatOf(record);
   const id = asId(record.id) || asId(chat.id);
   return finishConversation({
-    externalId: id && `openwebui:${id}`,
-    title: firstText(...[record.title, chat.title].filter(title => title !== UNNAMED)),
+    externalId: id && !TEMPORARY_CHAT_ID.test(id) ? `openwebui:${id}` : undefined,
+    title: firstText(...[record.title, chat.title].filter(title => title !== DEFAULT_TITLE)),
     fallbackModel: firstText(asList(chat.models)[0]),
     createdAt: toIsoTime(record.created_at ?? record.timestamp ?? chat.timestamp),
     updatedAt: toIsoTime(record.updated_at),

@@ -19,9 +19,11 @@ import {
 } from '../core';
 import { readDetailsBlocks } from './details-blocks';
 
-/** A string, or a list of parts. Pictures in a list are never read: they can be whole files. */
-function textOf(content: unknown): string {
-  if (typeof content === 'string') return content;
+const DATA_URL_IMAGE = /!\[[^[\]]*\]\(data:[^()]*\)/g;
+
+/** `content` is a string or an array of parts. Embedded images, often megabytes, are replaced. */
+function extractText(content: unknown): string {
+  if (typeof content === 'string') return content.replace(DATA_URL_IMAGE, IMAGE_PLACEHOLDER);
   return paragraphs(
     asList(content).map(part => {
       const { type, text } = asFields(part);
@@ -33,19 +35,19 @@ function textOf(content: unknown): string {
 function readOutputItem(item: Fields): MessageInput[] {
   switch (item.type) {
     case 'message':
-      return splitThinking(textOf(item.content));
+      return splitThinking(extractText(item.content));
     case 'reasoning':
       return [
         {
           role: 'assistant',
           kind: 'reasoning',
-          content: textOf(item.summary) || textOf(item.content),
+          content: extractText(item.summary) || extractText(item.content),
         },
       ];
     case 'function_call':
       return [toolMessage(asText(item.name), item.arguments)];
     case 'function_call_output':
-      return [toolMessage('', textOf(item.output))];
+      return [toolMessage('', extractText(item.output))];
     case 'open_webui:code_interpreter':
       return [
         { role: 'tool', content: fenced(asText(item.code), asText(item.lang)) },
@@ -60,13 +62,19 @@ function isAnswer({ role, kind, content }: MessageInput): boolean {
   return role === 'assistant' && !kind && hasText(content);
 }
 
+/** Qwen Chat, a fork with the same export format, stores the answer in `content_list`. */
+function extractContentText(node: Fields): string {
+  const answerParts = asFieldsList(node.content_list).filter(part => part.phase === 'answer');
+  return extractText(node.content) || extractText(answerParts.map(part => part.content));
+}
+
 /** By version, the reply is in `content`, in `output` or in both. The two are never joined. */
 function readReply(node: Fields): MessageInput[] {
   const output = asFieldsList(node.output)
     .flatMap(readOutputItem)
     .filter(({ content }) => hasText(content));
   if (output.some(isAnswer)) return output;
-  const content = readDetailsBlocks(textOf(node.content));
+  const content = readDetailsBlocks(extractContentText(node));
   return output.length > 0 ? [...output, ...content.filter(isAnswer)] : content;
 }
 
@@ -90,7 +98,7 @@ function readContent(node: Fields, role: Role): MessageInput[] {
   const files = asFieldsList(node.files);
   if (role !== 'assistant') {
     return [
-      { role, content: paragraphs([textOf(node.content), fileList(files)]) },
+      { role, content: paragraphs([extractText(node.content), fileList(files)]) },
       ...files.map(uploadedText),
     ];
   }
