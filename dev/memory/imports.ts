@@ -8,8 +8,8 @@ import {
   NO_PROGRESS,
   toImportRecord,
 } from '@aforesaid/server/imports/progress';
-import { readBatch, toBatchResult } from '@aforesaid/server/imports/read-batch';
-import { find, type MemoryArchive, type MemoryImport } from './memory-archive';
+import { batchSchema, readBatch, toBatchResult } from '@aforesaid/server/imports/read-batch';
+import { checked, find, type MemoryArchive, type MemoryImport } from './memory-archive';
 
 type ImportCalls = Pick<
   ArchiveApi,
@@ -66,15 +66,16 @@ export function importCalls(archive: MemoryArchive): ImportCalls {
       return toRecord(started);
     },
 
-    async uploadBatch(id, { batchId, conversations: sent }) {
-      const into = find(imports, id, 'import');
-      const answer = into.answers.get(batchId);
-      if (answer) return answer;
-      const batch = readBatch(sent);
+    async uploadBatch(id, body) {
+      const { batchId, conversations: inputs } = checked(batchSchema, body, 422);
+      const target = find(imports, id, 'import');
+      const previousResult = target.answers.get(batchId);
+      if (previousResult) return previousResult;
+      const batch = readBatch(inputs);
       const copies = batch.accepted.map(({ copy }) => copy);
-      const result = toBatchResult(batch, storeCopies(archive, copies, into));
-      into.answers.set(batchId, result);
-      into.progress = afterBatch(into.progress, result.counts);
+      const result = toBatchResult(batch, storeCopies(archive, copies, target));
+      target.answers.set(batchId, result);
+      target.progress = afterBatch(target.progress, result.counts);
       return result;
     },
 

@@ -1,4 +1,10 @@
-import type { Account, ArchiveApi, AuthApi, Insights } from '@aforesaid/contract';
+import {
+  timeZoneSchema,
+  type Account,
+  type ArchiveApi,
+  type AuthApi,
+  type Insights,
+} from '@aforesaid/contract';
 import { toConversation, type Stored } from '@aforesaid/server/conversations/read';
 import {
   rankModels,
@@ -9,7 +15,7 @@ import {
 import { prepareDownload } from './download';
 import { importCalls } from './imports';
 import { keyCalls } from './keys';
-import { emptyArchive, find } from './memory-archive';
+import { checked, emptyArchive, find } from './memory-archive';
 import { DEMO_USER } from './open-auth';
 import { searchAll } from './search';
 
@@ -17,7 +23,7 @@ function toGroup({ source, model, messages }: Stored): Group {
   return { source, model, conversations: 1, messages: messages.length };
 }
 
-function insightsOf(conversations: Stored[], timeZone: string): Insights {
+function computeInsights(conversations: Stored[], timeZone: string): Insights {
   const times = conversations.map(({ createdAt }) => new Date(createdAt));
   const months = listRecentMonths(timeZone, new Date()).map(({ month, start, end }) => ({
     month,
@@ -50,7 +56,7 @@ export function createMemoryApi(auth?: AuthApi): ArchiveApi {
 
     search: async request => searchAll(all(), request),
     listModels: async () => rankModels(all().map(toGroup)),
-    getInsights: async timeZone => insightsOf(all(), timeZone),
+    getInsights: async timeZone => computeInsights(all(), checked(timeZoneSchema, timeZone, 400)),
 
     getConversation: async id => toConversation(find(conversations, id, 'conversation')),
     async deleteConversation(id) {

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
 import type { AddressInfo } from 'node:net';
-import { clearTimeout, setTimeout } from 'node:timers';
+import { addAbortSignal } from 'node:stream';
 import { getRequestListener } from '@hono/node-server';
 import type { Config } from '../config';
 import { SetupError } from '../setup-error';
@@ -16,7 +16,7 @@ export interface Listener {
 }
 
 const SHUTDOWN_GRACE_MS = 25_000;
-const DISCARD_MS = 120_000;
+const DISCARD_TIMEOUT_MS = 120_000;
 /** Longer than proxies keep an idle connection, so that they never reuse one that is closing. */
 const KEEP_ALIVE_MS = 65_000;
 /** Ends a download that nobody is reading. Longer than any route's own time limit. */
@@ -32,16 +32,14 @@ function createServer(tls: Config['tls']): http.Server {
 }
 
 /**
- * Browsers finish sending before they read the reply. The adapter's own clean-up hangs up after
- * half a second, which on a slow link would turn a 401, 413 or 429 into a network error.
+ * Browsers send the whole body before they read the response. The adapter's cleanup closes the
+ * socket after 500 ms, which on a slow link would turn a 401, 413 or 429 into a network error.
  */
 function discardRefusedUpload(request: http.IncomingMessage, response: http.ServerResponse): void {
   response.once('finish', () => {
     if (request.readableEnded) return;
     request.removeAllListeners('data').resume();
-    if (request.complete) return;
-    const giveUp = setTimeout(() => request.destroy(), DISCARD_MS).unref();
-    request.once('end', () => clearTimeout(giveUp));
+    if (!request.complete) addAbortSignal(AbortSignal.timeout(DISCARD_TIMEOUT_MS), request);
   });
 }
 
