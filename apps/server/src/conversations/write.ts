@@ -1,7 +1,7 @@
 import type { Source } from '@aforesaid/contract';
 import type { Transaction } from '../db/database';
-import { buildIndexes } from '../search/indexer';
-import { storeIndexes } from '../search/store-indexes';
+import { buildSegments, listVectors } from '../search/indexer';
+import { addToIndex, removeFromIndex } from '../search/storage/segments';
 import type { Archived } from './archived';
 import { storePromptTimes } from './prompt-times';
 
@@ -75,25 +75,21 @@ export async function writeConversations(
   to: Destination
 ): Promise<void> {
   if (rows.length === 0) return;
-  const indexes = await buildIndexes(
-    rows.map(({ title, messages }) => ({ title, contents: messages.map(({ content }) => content) }))
-  );
-  const indexed = rows.flatMap(({ id }, at) =>
-    indexes[at] ? { conversationId: id, index: indexes[at] } : []
-  );
-  const vectors = indexes.flatMap(index => index.vectors);
+  const segments = await buildSegments(rows.map(row => ({ ...row, source: to.source })));
+  const vectors = listVectors(rows, segments);
   await Promise.all([
     upsertConversations(tx, rows, to),
     tx.query('DELETE FROM messages WHERE conversation_id = ANY ($1)', [rows.map(({ id }) => id)]),
     insertMessages(tx, rows, vectors),
-    storeIndexes(tx, indexed),
     to.source === 'gemini' && storePromptTimes(tx, rows),
   ]);
+  await addToIndex(tx, segments);
 }
 
 /** Returns how many there were. Their messages and index rows go with them. */
 export async function deleteConversations(tx: Transaction, ids: string[]): Promise<number> {
   if (ids.length === 0) return 0;
   const { rowCount } = await tx.query('DELETE FROM conversations WHERE id = ANY ($1)', [ids]);
+  await removeFromIndex(tx, ids);
   return rowCount ?? 0;
 }

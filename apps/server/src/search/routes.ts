@@ -1,7 +1,8 @@
-import { searchPageSchema, searchRequestSchema } from '@aforesaid/contract';
+import { searchPageSchema, searchRequestSchema, type SearchPage } from '@aforesaid/contract';
 import { jsonReply } from '../http/openapi';
 import { createRouter, userRoute, type Router } from '../http/router';
 import type { Services } from '../services';
+import { createReindexer, OutdatedIndexError } from './reindexer';
 import { search } from './search';
 
 const searchRoute = userRoute({
@@ -12,15 +13,24 @@ const searchRoute = userRoute({
   responses: { 200: jsonReply(searchPageSchema, 'One result per conversation, the best first.') },
 });
 
-export function searchRoutes({ db }: Services): Router {
+export function searchRoutes(services: Services): Router {
   const router = createRouter();
+  const reindexArchive = createReindexer(services);
 
   router.openapi(searchRoute, async c => {
-    const page = await db.asUser(c.var.userId, tx => search(tx, c.req.valid('query')), {
-      access: 'read',
-      signal: c.req.raw.signal,
-    });
-    return c.json(page, 200);
+    const { userId } = c.var;
+    const runSearch = (): Promise<SearchPage> =>
+      services.db.asUser(userId, tx => search(tx, c.req.valid('query')), {
+        access: 'read',
+        signal: c.req.raw.signal,
+      });
+    try {
+      return c.json(await runSearch(), 200);
+    } catch (error) {
+      if (!(error instanceof OutdatedIndexError)) throw error;
+      await reindexArchive(userId);
+      return c.json(await runSearch(), 200);
+    }
   });
 
   return router;

@@ -9,3 +9,5 @@ export const toLexeme = (word: string): string => `'${word}'`;
 export function toTsquery(term: Term): string {
   return term.map(word => toLexeme(word.text) + (word.prefix ? ':*' : '')).join(' <-> ');
 }
+
+export const TITLE_ORDINAL = -1;

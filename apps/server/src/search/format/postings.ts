@@ -1,56 +1,85 @@
-/**
- * A word's postings say which texts of a conversation hold it, and how prominently. Each is a
- * slot, as a varint, and then one byte of impact. Slot 0 is the title, and slot n + 1 is message n.
+/*
+ * A segment numbers its texts from 0: each conversation's title, then its messages. A posting is
+ * the gap from the previous text index, as a varint, and one byte of impact. A zero byte ends a
+ * word's list. A posting's successor filter is at the same offset of a parallel buffer.
  */
-export const TITLE_SLOT = 0;
-
-export const slotOf = (ordinal: number): number => ordinal + 1;
-export const ordinalOf = (slot: number): number => slot - 1;
+export const LIST_TERMINATOR_BYTES = 1;
 
 /** Impacts are logarithms: this many points make a match twice as good, and adding multiplies. */
 export const DOUBLING = 16;
 
 const SATURATION = 1.2;
 const LENGTH_BIAS = 0.75;
-const TYPICAL_WORDS = 125;
+const TYPICAL_WORD_COUNT = 125;
+/** Ranks "cart" above "cartography" for the query "cart". */
+const COMPLETION_PENALTY = DOUBLING;
 
 /** BM25's term-frequency factor, from 1 to 255. It depends on nothing outside the one text. */
-export function impactOf(occurrences: number, textWords: number): number {
-  const damping = SATURATION * (1 - LENGTH_BIAS + (LENGTH_BIAS * textWords) / TYPICAL_WORDS);
+export function computeImpact(occurrences: number, wordCount: number): number {
+  const damping = SATURATION * (1 - LENGTH_BIAS + (LENGTH_BIAS * wordCount) / TYPICAL_WORD_COUNT);
   return Math.max(1, Math.round(255 + DOUBLING * Math.log2(occurrences / (occurrences + damping))));
 }
 
-export function appendPosting(bytes: number[], slot: number, impact: number): void {
-  let rest = slot;
-  for (; rest > 0x7f; rest >>>= 7) bytes.push((rest & 0x7f) | 0x80);
-  bytes.push(rest, impact);
+export interface Posting {
+  gap: number;
+  impact: number;
+  successorFilter: number;
 }
 
-/** One conversation's postings for a query word: the word's own, then those of its completions. */
-export interface PostingList {
-  bytes: Uint8Array;
+export interface PostingBuffers {
+  postings: Buffer;
+  successors: Buffer;
+}
+
+export function getPostingByteLength(gap: number): number {
+  return Math.ceil((32 - Math.clz32(gap)) / 7) + 1;
+}
+
+/** Returns the offset after the posting. */
+export function writePosting(buffers: PostingBuffers, offset: number, posting: Posting): number {
+  const { postings, successors } = buffers;
+  successors.writeUInt16LE(posting.successorFilter, offset);
+  let end = offset;
+  let remainder = posting.gap;
+  for (; remainder > 0x7f; remainder >>>= 7) postings[end++] = (remainder & 0x7f) | 0x80;
+  postings[end++] = remainder;
+  postings[end++] = posting.impact;
+  return end;
+}
+
+/** The posting lists of one block's matching words, as a range of `bytes`. */
+export interface PostingRange {
+  bytes: Buffer;
   start: number;
-  completionsStart: number;
+  /** The successor filters, if they were fetched, start here. */
   end: number;
+  /** Whether the first list is the query word's own. All others are of its completions. */
+  startsWithExactWord: boolean;
 }
 
-/** A score for each slot of a conversation. Zero, or the end of the array, means no match. */
-export type SlotScores = number[];
+/** A score for each text of a segment. Zero means no match. */
+export type TextScores = Uint16Array;
 
-/** So that "java" ranks Java above JavaScript. */
-const COMPLETION_PENALTY = DOUBLING;
-
-export function readPostings({ bytes, start, completionsStart, end }: PostingList): SlotScores {
-  const scores: SlotScores = [];
-  for (let at = start; at < end;) {
-    const penalty = at < completionsStart ? 0 : COMPLETION_PENALTY;
-    let slot = 0;
-    for (let shift = 0, byte = 0x80; byte > 0x7f; shift += 7) {
-      byte = bytes[at++] ?? 0;
-      slot |= (byte & 0x7f) << shift;
+/** Writes to `scores` the best impact of each text whose successor filter has `successorMask`. */
+export function readPostings(range: PostingRange, successorMask: number, scores: TextScores): void {
+  const { bytes, start, end } = range;
+  let penalty = range.startsWithExactWord ? 0 : COMPLETION_PENALTY;
+  let textIndex = -1;
+  for (let offset = start; offset < end;) {
+    if (bytes[offset] === 0) {
+      offset += LIST_TERMINATOR_BYTES;
+      penalty = COMPLETION_PENALTY;
+      textIndex = -1;
+      continue;
     }
-    while (scores.length <= slot) scores.push(0);
-    scores[slot] = Math.max(scores[slot] ?? 0, (bytes[at++] ?? 0) - penalty, 1);
+    const filter = successorMask === 0 ? 0 : bytes.readUInt16LE(end + offset - start);
+    for (let shift = 0, byte = 0x80; byte > 0x7f; shift += 7) {
+      byte = bytes[offset++] ?? 0;
+      textIndex += (byte & 0x7f) << shift;
+    }
+    const score = (bytes[offset++] ?? 0) - penalty;
+    if ((filter & successorMask) === successorMask) {
+      scores[textIndex] = Math.max(scores[textIndex] ?? 0, score, 1);
+    }
   }
-  return scores;
 }

@@ -1,105 +1,148 @@
 import type { Query, QueryWord, Term } from '@aforesaid/text';
 import type { Transaction } from '../../db/database';
-import { pairProbes } from '../format/pair-filter';
-import type { PostingList } from '../format/postings';
-import { FILTERS_SQL, type Filters } from './filters';
-import { scanWord, type Holder } from './scan';
+import { readPostings, type PostingRange, type TextScores } from '../format/postings';
+import { getSuccessorMask } from '../format/successors';
+import { loadSegments, type Segment, type SegmentDocument } from '../storage/segment-cache';
+import { createFilterPredicate, type Filters } from './filters';
+import { scanWord } from './scan';
 
-/** A conversation that holds every required word. Whether they form the phrases is still open. */
+/** A conversation that contains every required word. Its phrases are not yet verified. */
 export interface Candidate {
-  id: string;
-  createdAt: number;
-  /** For each word that has been looked up. */
-  postings: TermPostings[];
+  document: SegmentDocument;
+  /** For each term of the query, the texts that contain all its words. Shared by a segment. */
+  required: TextScores[];
+  excluded: TextScores[];
 }
 
-export interface TermPostings {
-  term: Term;
-  list: PostingList;
+/** The documents of one segment that are still candidates. */
+interface SegmentCandidates {
+  segment: Segment;
+  documents: SegmentDocument[];
+  scoresByTerm: Map<Term, TextScores>;
 }
 
 interface Lookup {
   term: Term;
   word: QueryWord;
-  probes: number[];
+  successorMask: number;
 }
 
-/** Up to this many conversations are quicker to fetch one by one than a whole shard is to read. */
-const FETCH_BY_ID = 1500;
+const NO_SCORES: TextScores = new Uint16Array(0);
 
-/** The likely rarest first, so that few conversations are left to look in for the others. */
+export const isPhrase = (term: Term): boolean => term.length > 1;
+
+export function hasScore({ textStart, textEnd }: SegmentDocument, scores: TextScores): boolean {
+  for (let index = textStart; index < Math.min(textEnd, scores.length); index++) {
+    if (scores[index] !== 0) return true;
+  }
+  return false;
+}
+
+/** The likely rarest word comes first, so that the others are looked up in few segments. */
 function planLookups(terms: Term[]): Lookup[] {
-  const selectivity = ({ word, probes }: Lookup): number =>
-    word.text.length + probes.length - Number(word.prefix);
+  const estimateRarity = ({ word, successorMask }: Lookup): number =>
+    word.text.length + Number(successorMask !== 0) - Number(word.prefix);
   return terms
     .flatMap(term =>
       term.map((word, index) => {
         const next = term[index + 1];
-        return { term, word, probes: next ? pairProbes(word, next) : [] };
+        return { term, word, successorMask: next ? getSuccessorMask(next) : 0 };
       })
     )
-    .sort((a, b) => selectivity(b) - selectivity(a));
+    .sort((a, b) => estimateRarity(b) - estimateRarity(a));
 }
 
-function narrow(candidates: Candidate[] | undefined, holders: Holder[], term: Term): Candidate[] {
-  if (!candidates) {
-    return holders.map(list => ({
-      id: list.id,
-      createdAt: list.createdAt,
-      postings: [{ term, list }],
-    }));
+function intersectScores(target: TextScores, other: TextScores): void {
+  for (let index = 0; index < target.length; index++) {
+    const score = target[index];
+    const otherScore = other[index];
+    target[index] = score && otherScore ? score + otherScore : 0;
   }
-  const byId = new Map<string, Candidate>();
-  for (const candidate of candidates) byId.set(candidate.id, candidate);
-  const kept: Candidate[] = [];
-  for (const list of holders) {
-    const candidate = byId.get(list.id);
-    if (!candidate) continue;
-    candidate.postings.push({ term, list });
-    kept.push(candidate);
-  }
-  return kept;
 }
 
-/** Those that hold every word of the terms, `among` some or else in the whole archive. */
-async function holdingAll(
+function applyLookup(
+  { segment, documents, scoresByTerm }: SegmentCandidates,
+  { term, successorMask }: Lookup,
+  ranges: PostingRange[]
+): SegmentCandidates {
+  const scores = ranges.length > 0 ? new Uint16Array(segment.textCount) : NO_SCORES;
+  for (const range of ranges) readPostings(range, successorMask, scores);
+  const earlierScores = scoresByTerm.get(term);
+  if (earlierScores) intersectScores(scores, earlierScores);
+  scoresByTerm.set(term, scores);
+  return {
+    segment,
+    documents: documents.filter(document => hasScore(document, scores)),
+    scoresByTerm,
+  };
+}
+
+async function loadFiltered(
+  tx: Transaction,
+  segmentIds: Iterable<string>,
+  filters: Filters
+): Promise<SegmentCandidates[]> {
+  const passesFilters = createFilterPredicate(filters);
+  const isFiltered = filters.some(filter => filter !== null);
+  return (await loadSegments(tx, segmentIds)).map(segment => ({
+    segment,
+    documents: isFiltered ? segment.documents.filter(passesFilters) : segment.documents,
+    scoresByTerm: new Map(),
+  }));
+}
+
+const hasDocuments = ({ documents }: SegmentCandidates): boolean => documents.length > 0;
+
+/** The documents that contain every word of `terms`, from `scope` or else the whole archive. */
+async function findContaining(
   tx: Transaction,
   terms: Term[],
   filters: Filters,
-  among?: Candidate[]
-): Promise<Candidate[]> {
-  let candidates = among;
-  for (const { term, word, probes } of planLookups(terms)) {
-    if (candidates?.length === 0) break;
-    const within =
-      candidates && candidates.length <= FETCH_BY_ID ? candidates.map(({ id }) => id) : undefined;
-    candidates = narrow(candidates, await scanWord(tx, { word, probes, filters, within }), term);
+  scope?: SegmentCandidates[]
+): Promise<SegmentCandidates[]> {
+  let groups = scope;
+  for (const lookup of planLookups(terms)) {
+    if (groups?.length === 0) break;
+    const ranges = await scanWord(tx, lookup.word, {
+      includeSuccessors: lookup.successorMask !== 0,
+      segmentIds: groups?.map(({ segment }) => segment.id),
+    });
+    groups = (groups ?? (await loadFiltered(tx, ranges.keys(), filters)))
+      .filter(hasDocuments)
+      .map(group => applyLookup(group, lookup, ranges.get(group.segment.id) ?? []))
+      .filter(hasDocuments);
   }
-  return candidates ?? everyConversation(tx, filters);
-}
+  if (groups) return groups;
 
-async function everyConversation(tx: Transaction, filters: Filters): Promise<Candidate[]> {
-  const { rows } = await tx.query<Omit<Candidate, 'postings'>>(
-    `SELECT replace(id::text, '-', '') AS id,
-            round(date_part('epoch', created_at) * 1000) AS "createdAt"
-     FROM conversations WHERE ${FILTERS_SQL}`,
+  const { rows } = await tx.query<{ id: string }>('SELECT id FROM search_segments');
+  return loadFiltered(
+    tx,
+    rows.map(({ id }) => id),
     filters
   );
-  return rows.map(({ id, createdAt }) => ({ id, createdAt, postings: [] }));
 }
 
-/** Every match, and some conversations that only a check of their phrases can rule out. */
+/** Every match, and some conversations that only verifying their phrases can rule out. */
 export async function findCandidates(
   tx: Transaction,
-  { required, excluded }: Query,
+  query: Query,
   filters: Filters
 ): Promise<Candidate[]> {
-  if (required.length + excluded.length === 0) return [];
-  let candidates = await holdingAll(tx, required, filters);
-  for (const term of excluded) {
-    // Those that may hold an excluded phrase stay, with the postings that say where to check.
-    const holding = new Set(await holdingAll(tx, [term], filters, candidates));
-    if (term.length === 1) candidates = candidates.filter(candidate => !holding.has(candidate));
+  if (query.required.length + query.excluded.length === 0) return [];
+  const groups = await findContaining(tx, query.required, filters);
+  // Each call records the term's scores in `scoresByTerm`.
+  for (const term of query.excluded) await findContaining(tx, [term], filters, groups);
+
+  const excludedWords = query.excluded.filter(term => !isPhrase(term));
+  const candidates: Candidate[] = [];
+  for (const { documents, scoresByTerm } of groups) {
+    const getScores = (term: Term): TextScores => scoresByTerm.get(term) ?? NO_SCORES;
+    const required = query.required.map(getScores);
+    const excluded = query.excluded.map(getScores);
+    for (const document of documents) {
+      if (excludedWords.some(term => hasScore(document, getScores(term)))) continue;
+      candidates.push({ document, required, excluded });
+    }
   }
   return candidates;
 }

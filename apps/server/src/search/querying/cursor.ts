@@ -5,7 +5,7 @@ import type { Rank } from './ranking';
 
 // A little beyond the four-digit years that a conversation can have, and within PostgreSQL's.
 const timeSchema = z.int().min(Date.UTC(-1, 0)).max(Date.UTC(10_001, 0));
-const cursorSchema = z.tuple([z.string(), z.boolean(), z.int(), timeSchema, z.hex().length(32)]);
+const cursorSchema = z.tuple([z.string(), z.boolean(), z.int(), timeSchema, z.uuid()]);
 
 function fingerprint({ q, source, model, from, to }: CheckedSearchRequest): string {
   const search = JSON.stringify([q, source.toSorted(), model.toSorted(), from, to]);
@@ -14,7 +14,7 @@ function fingerprint({ q, source, model, from, to }: CheckedSearchRequest): stri
 
 export function writeCursor(request: CheckedSearchRequest, last: Rank): string {
   const { together, score, createdAt, id } = last;
-  const fields = [fingerprint(request), together, score, createdAt, id.replaceAll('-', '')];
+  const fields = [fingerprint(request), together, score, createdAt, id];
   return Buffer.from(JSON.stringify(fields)).toString('base64url');
 }
 

@@ -10,20 +10,49 @@ export type Filters = [
   before: Date | null,
 ];
 
-/** A condition on `conversations` or `search_shards`, which takes a query's first four values. */
+export const NO_FILTERS: Filters = [null, null, null, null];
+
+/** A condition on `conversations`, which takes a query's first four values. */
 export const FILTERS_SQL = `
   ($1::text[] IS NULL OR source = ANY ($1))
   AND ($2::text[] IS NULL OR coalesce(model, '${UNKNOWN_MODEL}') = ANY ($2))
   AND ($3::timestamptz IS NULL OR created_at >= $3)
   AND ($4::timestamptz IS NULL OR created_at < $4)`;
 
+/** The first instant, in `zone`, of the day that is `dayOffset` days after `day`. */
+function getDayStart(day: string, dayOffset: number, zone: string): Date {
+  const midnight = DateTime.fromISO(day, { zone: 'UTC' })
+    .plus({ days: dayOffset })
+    .setZone(zone, { keepLocalTime: true });
+  // Where daylight saving time ends at 01:00, midnight occurs twice.
+  return new Date(Math.min(...midnight.getPossibleOffsets().map(time => time.toMillis())));
+}
+
 export function toFilters({ source, model, from, to, tz }: CheckedSearchRequest): Filters {
-  const startOfDay = (day: string, days: number): Date =>
-    DateTime.fromISO(day, { zone: tz }).plus({ days }).startOf('day').toJSDate();
   return [
     source.length > 0 ? source : null,
     model.length > 0 ? model.map(cleanText) : null,
-    from ? startOfDay(from, 0) : null,
-    to ? startOfDay(to, 1) : null,
+    from ? getDayStart(from, 0, tz) : null,
+    to ? getDayStart(to, 1, tz) : null,
   ];
+}
+
+interface Filterable {
+  source: string;
+  model: string | null;
+  /** Milliseconds since the Unix epoch. */
+  createdAt: number;
+}
+
+/** The equivalent of `FILTERS_SQL` for conversations in memory. */
+export function createFilterPredicate([sources, models, from, before]: Filters): (
+  conversation: Filterable
+) => boolean {
+  const start = from?.getTime() ?? -Infinity;
+  const end = before?.getTime() ?? Infinity;
+  return ({ source, model, createdAt }) =>
+    createdAt >= start &&
+    createdAt < end &&
+    (!sources || sources.includes(source)) &&
+    (!models || models.includes(model ?? UNKNOWN_MODEL));
 }

@@ -1,21 +1,20 @@
 import type { Query } from '@aforesaid/text';
 import type { Transaction } from '../../db/database';
-import { findCandidates, type Candidate } from './candidates';
+import { findCandidates, isPhrase, type Candidate } from './candidates';
 import type { Filters } from './filters';
-import { confirm, isPhrase } from './phrases';
+import { verifyPhrases } from './phrases';
 import {
   compareRanks,
   pickMessage,
   scoreApart,
   scoreTogether,
-  slotsOf,
   type BestMessage,
   type Rank,
 } from './ranking';
 
 export interface Match extends Rank, BestMessage {}
 
-export interface Stretch {
+export interface PageOptions {
   filters: Filters;
   after: Rank | undefined;
   limit: number;
@@ -26,69 +25,80 @@ export interface Matches {
   total: number | null;
 }
 
-/** Where a candidate belongs, if its phrases bear that out. */
-interface Claim extends Rank {
+/** A candidate's rank, provided that verifying its phrases confirms `together`. */
+interface RankedCandidate extends Rank {
   candidate: Candidate;
 }
 
-const LARGEST_ROUND = 2000;
+const MAX_BATCH_SIZE = 2000;
 
-function stakeClaims(candidates: Candidate[], { required }: Query): Claim[] {
-  // A message can hold all the words without the phrase, which may then be in another message.
-  const mayComeApart = required.length > 1 && required.some(isPhrase);
-  const claims: Claim[] = [];
+function rankCandidates(candidates: Candidate[], query: Query): RankedCandidate[] {
+  // A message can contain all the words without the phrase, which may then be in another message.
+  const needsBothRanks = query.required.length > 1 && query.required.some(isPhrase);
+  const ranked: RankedCandidate[] = [];
   for (const candidate of candidates) {
-    const { id, createdAt } = candidate;
-    const terms = required.map(term => slotsOf(candidate, term));
-    const score = scoreTogether(terms);
-    if (score > 0) claims.push({ together: true, score, createdAt, id, candidate });
-    if (score === 0 || mayComeApart) {
-      claims.push({ together: false, score: scoreApart(terms), createdAt, id, candidate });
+    const { document, required } = candidate;
+    const { id, createdAt } = document;
+    const score = scoreTogether(document, required);
+    if (score > 0) ranked.push({ together: true, score, createdAt, id, candidate });
+    if (score === 0 || needsBothRanks) {
+      ranked.push({
+        together: false,
+        score: scoreApart(document, required),
+        createdAt,
+        id,
+        candidate,
+      });
     }
   }
-  return claims;
+  return ranked;
 }
 
-/** The first `count` claims past `after`, in order, without sorting all the others. */
-function nextClaims(claims: Claim[], after: Rank | undefined, count: number): Claim[] {
-  let kept: Claim[] = [];
-  let worst: Claim | undefined;
-  for (const claim of claims) {
-    if (after && compareRanks(claim, after) <= 0) continue;
-    if (worst && compareRanks(claim, worst) > 0) continue;
-    if (kept.push(claim) < 2 * count) continue;
-    kept = kept.sort(compareRanks).slice(0, count);
-    worst = kept.at(-1);
+/** The first `count` entries past `after`, in order, without sorting all the others. */
+function selectNext(
+  ranked: RankedCandidate[],
+  after: Rank | undefined,
+  count: number
+): RankedCandidate[] {
+  let selected: RankedCandidate[] = [];
+  let cutoff: Rank | undefined;
+  for (const entry of ranked) {
+    if (cutoff && compareRanks(entry, cutoff) > 0) continue;
+    if (after && compareRanks(entry, after) <= 0) continue;
+    if (selected.push(entry) < 2 * count) continue;
+    selected = selected.sort(compareRanks).slice(0, count);
+    cutoff = selected.at(-1);
   }
-  return kept.sort(compareRanks).slice(0, count);
+  return selected.sort(compareRanks).slice(0, count);
 }
 
-/** Ranks every candidate, then checks phrases down that order until there are enough matches. */
+/** Ranks every candidate, then verifies phrases in that order until there are `limit` matches. */
 export async function findMatches(
   tx: Transaction,
   query: Query,
-  { filters, after, limit }: Stretch
+  { filters, after, limit }: PageOptions
 ): Promise<Matches> {
   const candidates = await findCandidates(tx, query, filters);
-  const claims = stakeClaims(candidates, query);
+  const ranked = rankCandidates(candidates, query);
 
   const matches: Match[] = [];
-  let reached = after;
-  for (let size = limit; matches.length < limit; size = Math.min(2 * size, LARGEST_ROUND)) {
-    const round = nextClaims(claims, reached, size);
-    if (round.length === 0) break;
-    const confirmed = await confirm(
+  let lastVerified = after;
+  for (let size = limit; matches.length < limit; size = Math.min(2 * size, MAX_BATCH_SIZE)) {
+    const batch = selectNext(ranked, lastVerified, size);
+    if (batch.length === 0) break;
+    const verified = await verifyPhrases(
       tx,
-      round.map(({ candidate }) => candidate),
+      batch.map(({ candidate }) => candidate),
       query
     );
-    round.forEach(({ candidate, ...rank }, index) => {
-      const terms = confirmed[index];
-      if (!terms || matches.length === limit) return;
-      if (rank.together === scoreTogether(terms) > 0)
-        matches.push({ ...rank, ...pickMessage(terms) });
-    });
-    reached = round.at(-1);
+    for (const { candidate, ...rank } of batch) {
+      const { document, required } = candidate;
+      const isTogether = scoreTogether(document, required) > 0;
+      if (verified.has(candidate) && rank.together === isTogether && matches.length < limit) {
+        matches.push({ ...rank, ...pickMessage(document, required) });
+      }
+    }
+    lastVerified = batch.at(-1);
   }
 
   if (![...query.required, ...query.excluded].some(isPhrase)) {

@@ -1,50 +1,69 @@
 import { leading } from '@aforesaid/text';
-import { onlyRow, type Transaction } from '../../db/database';
-import { SHARD_KEY_CHARACTERS } from '../format/shards';
+import type { Transaction } from '../../db/database';
+import { getShard, getWordRange, SHARD_KEY_LENGTH } from '../format/dictionary';
 import { editDistance } from './edit-distance';
-import { FILTERS_SQL, type Filters } from './filters';
-import { BY_SHARD_SQL, rangeOf } from './scan';
+import { BY_WORD_SQL } from './scan';
 
-const TWO_SLIPS_FROM_LENGTH = 7;
-/** A slip in a word's opening moves it to any shard, and all shards are too much to read. */
-const CONVERSATIONS_READ_WHOLE = 150;
+const MIN_LENGTH_FOR_TWO_EDITS = 7;
+/** The letters of one alphabet share an aligned range of this many code points. */
+const ALPHABET_RANGE = 128;
 
-const WORDS_SQL = `
-  SELECT coalesce(string_agg(word, ' ' ORDER BY uses DESC, word), '') AS words FROM (
-    SELECT word, count(*) AS uses FROM (
-      SELECT unnest(words[width_bucket($6, words) + 1:width_bucket($7, words)]) AS word
-      FROM search_shards WHERE shard = $5 AND ${BY_SHARD_SQL} AND ${FILTERS_SQL}
-      UNION ALL
-      SELECT unnest(words)
-      FROM (SELECT id FROM conversations WHERE ${FILTERS_SQL}
-            ORDER BY created_at DESC LIMIT ${CONVERSATIONS_READ_WHOLE}) AS recent,
-           LATERAL (SELECT words FROM search_shards WHERE conversation_id = id OFFSET 0) AS shard
-    ) AS used GROUP BY word OFFSET 0
-  ) AS counted
-  WHERE abs(length(word) - length($8)) <= $9`;
+// Words with more than $5 characters that the typed word ($4) lacks cannot be within $5 edits.
+const SAME_PREFIX_SQL = `
+  SELECT word FROM (
+    SELECT unnest(words[width_bucket($2, words) + 1:width_bucket($3, words)]) AS word
+    FROM search_blocks WHERE shard = $1 AND last_word > $2 AND first_word <= $3 AND ${BY_WORD_SQL}
+  ) AS entry
+  WHERE abs(length(word) - length($4)) <= $5 AND length(translate(word, $4, '')) <= $5
+  GROUP BY word ORDER BY count(*) DESC, word`;
 
-/** The archive's words that `typed` may be a slip for: the nearest first, then the most used. */
-export async function findNearWords(
-  tx: Transaction,
-  typed: string,
-  filters: Filters
-): Promise<string[]> {
-  const slips = typed.length >= TWO_SLIPS_FROM_LENGTH ? 2 : 1;
-  const sameOpening = rangeOf({ text: leading(typed, SHARD_KEY_CHARACTERS), prefix: true });
-  const found = await tx.query<{ words: string }>(WORDS_SQL, [
-    ...filters,
-    ...sameOpening,
-    typed,
-    slips,
-  ]);
-  const letters = new Set(typed);
-  return onlyRow(found)
-    .words.split(' ')
-    .filter(
-      word => word !== typed && [...word].filter(letter => !letters.has(letter)).length <= slips
-    )
-    .map(word => ({ word, distance: editDistance(typed, word) }))
-    .filter(({ distance }) => distance <= slips)
-    .sort((a, b) => a.distance - b.distance)
-    .map(({ word }) => word);
+const EXISTING_WORDS_SQL = `
+  SELECT word FROM unnest($1::text[], $2::smallint[]) AS variant (word, word_shard)
+  WHERE (
+    SELECT true FROM search_blocks
+    WHERE shard = word_shard AND last_word >= word AND first_word <= word AND ${BY_WORD_SQL}
+      AND words[width_bucket(word, words)] = word
+    LIMIT 1
+  )`;
+
+function listAlphabet(word: string): string[] {
+  const start = Math.floor((word.codePointAt(0) ?? 0) / ALPHABET_RANGE) * ALPHABET_RANGE;
+  return Array.from({ length: ALPHABET_RANGE }, (_, offset) =>
+    String.fromCodePoint(start + offset)
+  ).filter(letter => /[\p{Ll}\p{Lo}]/u.test(letter) && letter === letter.normalize('NFKD'));
+}
+
+/** Every string that one edit within the shard key turns `word` into. */
+function listPrefixEdits(word: string): string[] {
+  const characters = [...word];
+  const alphabet = listAlphabet(word);
+  const edits = characters
+    .slice(0, SHARD_KEY_LENGTH)
+    .flatMap((character, index) => [
+      characters.toSpliced(index, 2, characters[index + 1] ?? '', character),
+      characters.toSpliced(index, 1),
+      ...alphabet.map(letter => characters.toSpliced(index, 1, letter)),
+      ...alphabet.map(letter => characters.toSpliced(index, 0, letter)),
+    ]);
+  return [...new Set(edits.map(edit => edit.join('')))];
+}
+
+/** The archive's words that `typed` may be a typo of: the nearest first, then the most used. */
+export async function findNearWords(tx: Transaction, typed: string): Promise<string[]> {
+  const maxDistance = typed.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  const queryNearWords = async (sql: string, values: unknown[]) =>
+    (await tx.query<{ word: string }>(sql, values)).rows
+      .map(({ word }) => ({ word, distance: editDistance(typed, word) }))
+      .filter(({ distance }) => distance > 0 && distance <= maxDistance);
+
+  const prefixRange = getWordRange({ text: leading(typed, SHARD_KEY_LENGTH), prefix: true });
+  const nearWords = await queryNearWords(SAME_PREFIX_SQL, [...prefixRange, typed, maxDistance]);
+  // A typo in the shard key moves a word to any shard, which takes one lookup per variant.
+  if (!nearWords.some(({ distance }) => distance === 1)) {
+    const variants = listPrefixEdits(typed);
+    nearWords.push(
+      ...(await queryNearWords(EXISTING_WORDS_SQL, [variants, variants.map(getShard)]))
+    );
+  }
+  return nearWords.sort((a, b) => a.distance - b.distance).map(({ word }) => word);
 }

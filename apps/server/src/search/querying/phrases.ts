@@ -1,77 +1,84 @@
 import type { Query, Term } from '@aforesaid/text';
 import type { Transaction } from '../../db/database';
-import { toTsquery } from '../format/passages';
-import { ordinalOf, type SlotScores } from '../format/postings';
-import type { Candidate } from './candidates';
-import { slotsOf } from './ranking';
+import { TITLE_ORDINAL, toTsquery } from '../format/passages';
+import type { TextScores } from '../format/postings';
+import { hasScore, isPhrase, type Candidate } from './candidates';
 
-export const isPhrase = (term: Term): boolean => term.length > 1;
-
-interface Check {
-  id: string;
-  term: Term;
-  slots: SlotScores;
+interface TextReference {
+  conversationId: string;
+  ordinal: number;
+  scores: TextScores;
+  textIndex: number;
 }
 
-const CHECK_SQL = `
-  SELECT ARRAY(
-    SELECT at FROM unnest(ordinals::integer[]) AS at
-    WHERE (SELECT search_vector @@ phrase FROM messages
-           WHERE conversation_id = conversation AND ordinal = at)
-       OR (SELECT true FROM search_passages
-           WHERE conversation_id = conversation AND ordinal = at AND search_vector @@ phrase LIMIT 1)
-    LIMIT $4
-  ) AS ordinals
-  FROM unnest($1::uuid[], $2::tsquery[], $3::text[])
-    WITH ORDINALITY AS wanted (conversation, phrase, ordinals, place)
-  ORDER BY place`;
+const FIND_MISMATCHES = {
+  name: 'search-phrase-mismatches',
+  text: `
+    SELECT position - 1 AS index
+    FROM unnest($1::uuid[], $2::integer[]) WITH ORDINALITY AS target (id, ordinal, position)
+    WHERE coalesce(
+      (SELECT true FROM messages
+       WHERE conversation_id = target.id AND ordinal = target.ordinal AND search_vector @@ $3::tsquery),
+      (SELECT true FROM search_passages
+       WHERE conversation_id = target.id AND ordinal = target.ordinal AND search_vector @@ $3 LIMIT 1)
+    ) IS NULL`,
+};
 
-/** Clears the slots whose text holds a phrase's words but not the phrase, and those past `enough`. */
-async function check(tx: Transaction, all: Check[], enough: number | null): Promise<void> {
-  const checks = all.filter(({ term, slots }) => isPhrase(term) && slots.some(Boolean));
-  if (checks.length === 0) return;
-  const ordinalsOf = (slots: SlotScores): number[] =>
-    slots.flatMap((score, slot) => (score > 0 ? ordinalOf(slot) : []));
-  const { rows } = await tx.query<{ ordinals: number[] }>(CHECK_SQL, [
-    checks.map(({ id }) => id),
-    checks.map(({ term }) => toTsquery(term)),
-    checks.map(({ slots }) => `{${ordinalsOf(slots).join()}}`),
-    enough,
-  ]);
-  checks.forEach((checked, index) => {
-    const found = new Set(rows[index]?.ordinals);
-    checked.slots = checked.slots.map((score, slot) => (found.has(ordinalOf(slot)) ? score : 0));
+function listScoredTexts(
+  candidates: Candidate[],
+  kind: keyof Query,
+  termIndex: number
+): TextReference[] {
+  const texts: TextReference[] = [];
+  for (const candidate of candidates) {
+    const { id: conversationId, textStart, textEnd } = candidate.document;
+    const scores = candidate[kind][termIndex];
+    for (let textIndex = textStart; textIndex < textEnd; textIndex++) {
+      const ordinal = TITLE_ORDINAL + textIndex - textStart;
+      if (scores?.[textIndex]) texts.push({ conversationId, ordinal, scores, textIndex });
+    }
+  }
+  return texts;
+}
+
+/** Zeroes the score of each text that contains the words of `phrase` but not in sequence. */
+async function clearMismatches(
+  tx: Transaction,
+  phrase: Term,
+  texts: TextReference[]
+): Promise<void> {
+  if (texts.length === 0) return;
+  const { rows } = await tx.query<{ index: number }>({
+    ...FIND_MISMATCHES,
+    values: [
+      texts.map(text => text.conversationId),
+      texts.map(text => text.ordinal),
+      toTsquery(phrase),
+    ],
   });
+  for (const { index } of rows) {
+    const text = texts[index];
+    if (text) text.scores[text.textIndex] = 0;
+  }
 }
 
-/** For each candidate, the slots that truly hold each required term, or null if it is no match. */
-export async function confirm(
+/** Makes the candidates' phrase scores exact, and returns the candidates that still match. */
+export async function verifyPhrases(
   tx: Transaction,
   candidates: Candidate[],
   query: Query
-): Promise<(SlotScores[] | null)[]> {
-  const checks = candidates.map(candidate => {
-    const toCheck = (term: Term): Check => ({
-      id: candidate.id,
-      term,
-      slots: slotsOf(candidate, term),
-    });
-    return { required: query.required.map(toCheck), excluded: query.excluded.map(toCheck) };
-  });
-  const isHeld = ({ slots }: Check): boolean => slots.some(Boolean);
-
-  await check(
-    tx,
-    checks.flatMap(({ excluded }) => excluded),
-    1
-  );
-  const allowed = checks.map(({ required, excluded }) => (excluded.some(isHeld) ? null : required));
-  await check(
-    tx,
-    allowed.flatMap(required => required ?? []),
-    null
-  );
-  return allowed.map(required =>
-    required?.every(isHeld) ? required.map(({ slots }) => slots) : null
-  );
+): Promise<Set<Candidate>> {
+  let remaining = candidates;
+  for (const kind of ['required', 'excluded'] as const) {
+    for (const [termIndex, term] of query[kind].entries()) {
+      if (!isPhrase(term)) continue;
+      await clearMismatches(tx, term, listScoredTexts(remaining, kind, termIndex));
+      remaining = remaining.filter(candidate => {
+        const scores = candidate[kind][termIndex];
+        const hasPhrase = scores !== undefined && hasScore(candidate.document, scores);
+        return kind === 'required' ? hasPhrase : !hasPhrase;
+      });
+    }
+  }
+  return new Set(remaining);
 }

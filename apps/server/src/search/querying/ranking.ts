@@ -1,14 +1,13 @@
-import type { Term } from '@aforesaid/text';
-import { DOUBLING, ordinalOf, readPostings, TITLE_SLOT, type SlotScores } from '../format/postings';
-import type { Candidate } from './candidates';
+import { DOUBLING, type TextScores } from '../format/postings';
+import type { SegmentDocument } from '../storage/segment-cache';
 
 const TITLE_BONUS = DOUBLING;
-/** For each doubling of the number of texts that hold every term. */
+/** For each doubling of the number of texts that contain every term. */
 const REPEAT_BONUS = 2;
 
-/** A place in the order of results. It depends on the one conversation alone, so it never drifts. */
+/** A result's sort key. It depends on the one conversation alone, so imports never change it. */
 export interface Rank {
-  /** Whether one message, or the title, holds every term. */
+  /** Whether one message, or the title, contains every term. */
   together: boolean;
   score: number;
   createdAt: number;
@@ -21,35 +20,35 @@ export function compareRanks(a: Rank, b: Rank): number {
   return b.score - a.score || b.createdAt - a.createdAt || (a.id > b.id ? -1 : Number(a.id < b.id));
 }
 
-function inBoth(a: SlotScores, b: SlotScores): SlotScores {
-  return a.map((score, slot) => {
-    const other = b[slot] ?? 0;
-    return score > 0 && other > 0 ? score + other : 0;
-  });
+/** The sum of the terms' scores in one text, or 0 if it lacks any term. */
+function scoreText(terms: TextScores[], textIndex: number): number {
+  let sum = 0;
+  for (const scores of terms) {
+    const score = scores[textIndex];
+    if (!score) return 0;
+    sum += score;
+  }
+  return sum;
 }
 
-const inAll = (all: SlotScores[]): SlotScores => (all.length > 0 ? all.reduce(inBoth) : []);
-
-/** The slots that hold all of a term's words, in any order. */
-export function slotsOf({ postings }: Candidate, term: Term): SlotScores {
-  const lists = postings.filter(posting => posting.term === term);
-  return lists.length === term.length ? inAll(lists.map(({ list }) => readPostings(list))) : [];
-}
-
-/** The score of the best text that holds every term, or 0 if none does. */
-export function scoreTogether(terms: SlotScores[]): number {
+/** The score of the best text that contains every term, or 0 if none does. */
+export function scoreTogether(
+  { textStart, textEnd }: SegmentDocument,
+  terms: TextScores[]
+): number {
   let best = 0;
   let count = 0;
-  inAll(terms).forEach((score, slot) => {
-    if (score === 0) return;
+  for (let textIndex = textStart; textIndex < textEnd; textIndex++) {
+    const score = scoreText(terms, textIndex);
+    if (score === 0) continue;
     count++;
-    best = Math.max(best, slot === TITLE_SLOT ? score + TITLE_BONUS : score);
-  });
+    best = Math.max(best, textIndex === textStart ? score + TITLE_BONUS : score);
+  }
   return count > 0 ? best + Math.round(REPEAT_BONUS * Math.log2(count)) : 0;
 }
 
-export function scoreApart(terms: SlotScores[]): number {
-  return terms.reduce((sum, slots) => sum + scoreTogether([slots]), 0);
+export function scoreApart(document: SegmentDocument, terms: TextScores[]): number {
+  return terms.reduce((sum, scores) => sum + scoreTogether(document, [scores]), 0);
 }
 
 export interface BestMessage {
@@ -57,25 +56,34 @@ export interface BestMessage {
   matchCount: number;
 }
 
-/** The message with the most terms; of those, with the ones rarest here; then the best scored. */
-export function pickMessage(terms: SlotScores[]): BestMessage {
-  const bySlot = new Map<number, { slot: number; held: number; spread: number; score: number }>();
-  for (const slots of terms) {
-    const spread = slots.filter(score => score > 0).length;
-    slots.forEach((score, slot) => {
-      if (score === 0 || slot === TITLE_SLOT) return;
-      const message = bySlot.get(slot) ?? { slot, held: 0, spread: 0, score: 0 };
-      message.held++;
-      message.spread += spread;
+/** The message with the most terms; of those, with the terms rarest here; then the best scored. */
+export function pickMessage(
+  { textStart, textEnd }: SegmentDocument,
+  terms: TextScores[]
+): BestMessage {
+  const byOrdinal = new Map<
+    number,
+    { ordinal: number; termCount: number; frequency: number; score: number }
+  >();
+  for (const scores of terms) {
+    const messageScores = scores.subarray(textStart + 1, textEnd);
+    const frequency = messageScores.reduce((count, score) => count + Number(score > 0), 0);
+    messageScores.forEach((score, ordinal) => {
+      if (score === 0) return;
+      const message = byOrdinal.get(ordinal) ?? { ordinal, termCount: 0, frequency: 0, score: 0 };
+      message.termCount++;
+      message.frequency += frequency;
       message.score += score;
-      bySlot.set(slot, message);
+      byOrdinal.set(ordinal, message);
     });
   }
-  const messages = [...bySlot.values()].sort(
-    (a, b) => b.held - a.held || a.spread - b.spread || b.score - a.score || a.slot - b.slot
+  const messages = [...byOrdinal.values()].sort(
+    (a, b) =>
+      b.termCount - a.termCount ||
+      a.frequency - b.frequency ||
+      b.score - a.score ||
+      a.ordinal - b.ordinal
   );
-  return {
-    ordinal: messages[0] ? ordinalOf(messages[0].slot) : null,
-    matchCount: messages.filter(({ held }) => held === terms.length).length || messages.length,
-  };
+  const completeCount = messages.filter(({ termCount }) => termCount === terms.length).length;
+  return { ordinal: messages[0]?.ordinal ?? null, matchCount: completeCount || messages.length };
 }

@@ -1,10 +1,10 @@
 import { onlyRow, type Transaction } from '../../db/database';
 import { FILTERS_SQL } from './filters';
-import type { Matches, Stretch } from './matches';
+import type { Matches, PageOptions } from './matches';
 
 export async function listRecent(
   tx: Transaction,
-  { filters, after, limit }: Stretch
+  { filters, after, limit }: PageOptions
 ): Promise<Matches> {
   const [{ rows }, counted] = await Promise.all([
     tx.query<{ id: string; createdAt: Date }>(

@@ -13,31 +13,43 @@ interface Row extends Omit<SearchResult, 'createdAt' | 'snippet'> {
   excerpt: string;
 }
 
-// Of a long message, only the first passage with every term ($4) is read, or else with any ($5).
-const MATCHED_EXCERPT = `
-  SELECT substr(content, coalesce((
-    SELECT start FROM search_passages AS passage
-    WHERE NOT message.search_vector @@ $4
-      AND passage.conversation_id = wanted.id AND passage.ordinal = wanted.ordinal
-      AND passage.search_vector @@ CASE WHEN message.search_vector @@ $5 THEN $4 ELSE $5 END
-    ORDER BY passage.search_vector @@ $4 DESC, part LIMIT 1
-  ), 0) - ${MARGIN}, ${PASSAGE_CHARACTERS + 2 * MARGIN})
-  FROM messages AS message
-  WHERE message.conversation_id = wanted.id AND message.ordinal = wanted.ordinal`;
+const MAX_RANKED_PASSAGES = 50;
 
-const opening = (condition: string): string => `
+// Of a long message, only one passage is read: the one where the terms ($4) are closest together
+// or, if none contains them all, the first with any ($5).
+const PASSAGE_START_SQL = `
+  WITH passage AS NOT MATERIALIZED (
+    SELECT 0 AS start, message.search_vector
+    UNION ALL
+    (SELECT start, search_vector FROM search_passages
+     WHERE conversation_id = target.id AND ordinal = target.ordinal ORDER BY part)
+  )
+  SELECT coalesce(
+    (SELECT start
+     FROM (SELECT * FROM passage WHERE search_vector @@ $4::tsquery LIMIT $6) AS complete
+     ORDER BY ts_rank_cd(search_vector, $4) DESC, start LIMIT 1),
+    (SELECT start FROM passage WHERE search_vector @@ $5::tsquery LIMIT 1),
+    0)`;
+
+const MATCH_EXCERPT_SQL = `
+  SELECT CASE WHEN octet_length(content) <= ${PASSAGE_CHARACTERS} THEN content
+              ELSE substr(content, (${PASSAGE_START_SQL}) - ${MARGIN}, ${PASSAGE_CHARACTERS + 2 * MARGIN})
+         END
+  FROM messages AS message WHERE conversation_id = target.id AND ordinal = target.ordinal`;
+
+const buildPreviewSql = (condition: string): string => `
   SELECT left(content, ${PREVIEW_CHARACTERS}) FROM messages
-  WHERE conversation_id = wanted.id AND ${condition} ORDER BY messages.ordinal LIMIT 1`;
+  WHERE conversation_id = target.id AND ${condition} ORDER BY messages.ordinal LIMIT 1`;
 
 const RESULTS_SQL = `
-  SELECT wanted.id AS "conversationId", title, source, model, created_at AS "createdAt",
-         wanted.ordinal, match_count AS "matchCount",
-         coalesce((${MATCHED_EXCERPT}), (${opening(`role = 'user' AND kind = 'text'`)}),
-                  (${opening('true')}), '') AS excerpt
+  SELECT target.id AS "conversationId", title, source, model, created_at AS "createdAt",
+         target.ordinal, match_count AS "matchCount",
+         coalesce((${MATCH_EXCERPT_SQL}), (${buildPreviewSql(`role = 'user' AND kind = 'text'`)}),
+                  (${buildPreviewSql('true')}), '') AS excerpt
   FROM unnest($1::uuid[], $2::integer[], $3::integer[])
-         WITH ORDINALITY AS wanted (id, ordinal, match_count, place),
-       LATERAL (SELECT * FROM conversations WHERE id = wanted.id LIMIT 1) AS conversation
-  ORDER BY place`;
+         WITH ORDINALITY AS target (id, ordinal, match_count, position),
+       LATERAL (SELECT * FROM conversations WHERE id = target.id LIMIT 1) AS conversation
+  ORDER BY position`;
 
 export async function loadResults(
   tx: Transaction,
@@ -46,13 +58,18 @@ export async function loadResults(
 ): Promise<SearchResult[]> {
   if (matches.length === 0) return [];
   const terms = query.required.map(toTsquery);
-  const { rows } = await tx.query<Row>(RESULTS_SQL, [
-    matches.map(({ id }) => id),
-    matches.map(({ ordinal }) => ordinal),
-    matches.map(({ matchCount }) => matchCount),
-    terms.join(' & ') || null,
-    terms.join(' | ') || null,
-  ]);
+  const { rows } = await tx.query<Row>({
+    name: 'search-results',
+    text: RESULTS_SQL,
+    values: [
+      matches.map(({ id }) => id),
+      matches.map(({ ordinal }) => ordinal),
+      matches.map(({ matchCount }) => matchCount),
+      terms.join(' & ') || null,
+      terms.join(' | ') || null,
+      terms.length > 1 ? MAX_RANKED_PASSAGES : 1,
+    ],
+  });
   return rows.map(({ excerpt, createdAt, ...result }) => ({
     ...result,
     createdAt: createdAt.toISOString(),

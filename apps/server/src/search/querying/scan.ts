@@ -1,91 +1,65 @@
-import { leading, type QueryWord } from '@aforesaid/text';
+import type { QueryWord } from '@aforesaid/text';
+import { stringify as stringifyUuid } from 'uuid';
 import { onlyRow, type Transaction } from '../../db/database';
-import type { PostingList } from '../format/postings';
-import { initialOf, shardOf } from '../format/shards';
-import { FILTERS_SQL, type Filters } from './filters';
+import { getWordRange } from '../format/dictionary';
+import type { PostingRange } from '../format/postings';
 
-/** A conversation that holds a word. */
-export interface Holder extends PostingList {
-  /** A UUID without its dashes. */
-  id: string;
-  /** Milliseconds since 1970. */
-  createdAt: number;
+export interface ScanOptions {
+  includeSuccessors: boolean;
+  /** The only segments to read. The default is all of the user's. */
+  segmentIds?: string[];
 }
 
-export interface Scan {
-  word: QueryWord;
-  /** Bits that the pair filter must have set. */
-  probes: number[];
-  filters: Filters;
-  /** The only conversations to look in. */
-  within?: string[];
-}
+/** The predicate of the partial index `search_blocks_by_word`. */
+export const BY_WORD_SQL = 'first_word <= last_word';
 
-const LAST_CHARACTER = '\u{10ffff}';
+// width_bucket is a binary search that counts the words up to a bound. The result is one value,
+// because a row for each block would cost more to send and parse than to find.
+const buildScanSql = (condition: string): string => `
+  SELECT string_agg(
+    uuid_send(segment_id) || boolsend(is_exact) || int4send(stop - start)
+      || substr(postings, start + 1, stop - start)
+      || CASE WHEN $5 THEN substr(successors, start + 1, stop - start) ELSE '' END, '') AS packed
+  FROM (
+    SELECT segment_id, postings, successors,
+           words[width_bucket($2, words) + 1] = $4 AS is_exact,
+           offsets[width_bucket($2, words) + 1] AS start,
+           offsets[width_bucket($3, words) + 1] AS stop
+    FROM search_blocks
+    WHERE shard = $1 AND last_word > $2 AND first_word <= $3 AND ${condition}
+    OFFSET 0
+  ) AS block
+  WHERE start < stop`;
 
-/** A shard, and the stretch of its sorted words that match: after one bound, up to the other. */
-export function rangeOf(
-  word: Pick<QueryWord, 'text' | 'prefix'>
-): [shard: number, after: string, through: string] {
-  const isInitial = word.prefix && word.text === leading(word.text, 1);
-  const text = isInitial ? initialOf(word.text) : word.text;
-  const before = text.replace(/.$/u, last => String.fromCodePoint((last.codePointAt(0) ?? 1) - 1));
-  return [shardOf(text), before + LAST_CHARACTER, word.prefix ? text + LAST_CHARACTER : text];
-}
+const SCAN_ALL = { name: 'search-scan-all', text: buildScanSql(BY_WORD_SQL) };
+const SCAN_SOME = { name: 'search-scan-some', text: buildScanSql('segment_id = ANY ($6)') };
 
-/** Lets a query use the index by shard: see the migration. */
-export const BY_SHARD_SQL = 'tokenizer_version > 0';
+const HEADER = { isExactOffset: 16, lengthOffset: 17, byteLength: 21 };
 
-// width_bucket is a binary search that counts the words up to a bound. The answer is one value,
-// because a row for each conversation would cost more to send than to find.
-function scanSql({ probes, within }: Scan): string {
-  const pairChecks = probes.map(bit => `AND get_bit(pairs, ${bit} % (8 * length(pairs))) = 1`);
-  return `
-    SELECT string_agg(
-      uuid_send(conversation_id) || timestamptz_send(created_at)
-        || int4send(completions - start) || int4send(finish - start)
-        || substr(postings, start + 1, finish - start), '') AS packed
-    FROM (
-      SELECT conversation_id, created_at, postings, offsets[first] AS start,
-             offsets[first + (words[first] = $8)::integer] AS completions,
-             offsets[width_bucket($7, words) + 1] AS finish
-      FROM (
-        SELECT *, width_bucket($6, words) + 1 AS first FROM search_shards
-        WHERE shard = $5 AND ${within ? 'conversation_id = ANY ($9)' : BY_SHARD_SQL}
-          AND ${FILTERS_SQL} ${pairChecks.join(' ')}
-        OFFSET 0
-      ) AS shard
-      WHERE words[first] <= $7
-      OFFSET 0
-    ) AS holder`;
-}
-
-const HEADER_BYTES = 32;
-const POSTGRES_EPOCH = Date.UTC(2000, 0);
-
-function unpack(bytes: Buffer): Holder[] {
-  const holders: Holder[] = [];
-  for (let at = 0; at < bytes.length;) {
-    const microseconds = bytes.readInt32BE(at + 16) * 2 ** 32 + bytes.readUInt32BE(at + 20);
-    const start = at + HEADER_BYTES;
-    const end = start + bytes.readInt32BE(at + 28);
-    holders.push({
-      id: bytes.toString('hex', at, at + 16),
-      createdAt: POSTGRES_EPOCH + Math.round(microseconds / 1000),
-      bytes,
-      start,
-      completionsStart: start + bytes.readInt32BE(at + 24),
-      end,
-    });
-    at = end;
+function unpackRanges(bytes: Buffer, includeSuccessors: boolean): Map<string, PostingRange[]> {
+  const rangesBySegment = new Map<string, PostingRange[]>();
+  for (let offset = 0; offset < bytes.length;) {
+    const segmentId = stringifyUuid(bytes, offset);
+    const startsWithExactWord = bytes[offset + HEADER.isExactOffset] === 1;
+    const length = bytes.readInt32BE(offset + HEADER.lengthOffset);
+    const start = offset + HEADER.byteLength;
+    const ranges = rangesBySegment.get(segmentId) ?? [];
+    ranges.push({ bytes, start, end: start + length, startsWithExactWord });
+    rangesBySegment.set(segmentId, ranges);
+    offset = start + (includeSuccessors ? 2 * length : length);
   }
-  return holders;
+  return rangesBySegment;
 }
 
-/** Finds every conversation that holds a word, by reading one shard. */
-export async function scanWord(tx: Transaction, scan: Scan): Promise<Holder[]> {
-  const { word, filters, within } = scan;
-  const values = [...filters, ...rangeOf(word), word.text, ...(within ? [within] : [])];
-  const { packed } = onlyRow(await tx.query<{ packed: Buffer | null }>(scanSql(scan), values));
-  return packed ? unpack(packed) : [];
+/** Fetches the postings of `word`, by segment id. */
+export async function scanWord(
+  tx: Transaction,
+  word: QueryWord,
+  { includeSuccessors, segmentIds }: ScanOptions
+): Promise<Map<string, PostingRange[]>> {
+  const values = [...getWordRange(word), word.text, includeSuccessors];
+  const result = await tx.query<{ packed: Buffer | null }>(
+    segmentIds ? { ...SCAN_SOME, values: [...values, segmentIds] } : { ...SCAN_ALL, values }
+  );
+  return unpackRanges(onlyRow(result).packed ?? Buffer.alloc(0), includeSuccessors);
 }

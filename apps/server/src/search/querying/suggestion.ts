@@ -1,11 +1,11 @@
 import { LIMITS } from '@aforesaid/contract';
 import { isUnspaced, parseQuery, tokenize, type QueryWord } from '@aforesaid/text';
 import type { Transaction } from '../../db/database';
-import type { Filters } from './filters';
+import { NO_FILTERS, type Filters } from './filters';
 import { findMatches } from './matches';
 import { findNearWords } from './near-words';
 import { loadResults } from './results';
-import { BY_SHARD_SQL, rangeOf } from './scan';
+import { findCandidates } from './candidates';
 
 const MOST_SUSPECTS = 3;
 const MOST_ATTEMPTS = 4;
@@ -20,14 +20,8 @@ interface Correction {
 const isCorrectable = ({ text }: QueryWord): boolean =>
   text.length >= 3 && /\p{L}/u.test(text) && !isUnspaced(text);
 
-async function countHolders(tx: Transaction, word: QueryWord): Promise<number> {
-  const { rows } = await tx.query(
-    `SELECT FROM search_shards
-     WHERE shard = $1 AND ${BY_SHARD_SQL} AND words[width_bucket($2, words) + 1] <= $3
-     LIMIT ${WELL_KNOWN}`,
-    rangeOf(word)
-  );
-  return rows.length;
+async function countConversations(tx: Transaction, word: QueryWord): Promise<number> {
+  return (await findCandidates(tx, { required: [[word]], excluded: [] }, NO_FILTERS)).length;
 }
 
 /** Sets of words to respell: those that nothing holds, or else each rare one in turn. */
@@ -35,8 +29,9 @@ async function findSuspects(tx: Transaction, words: QueryWord[]): Promise<QueryW
   const unknown: QueryWord[] = [];
   const rare: QueryWord[] = [];
   for (const word of words.filter(isCorrectable)) {
-    const holders = await countHolders(tx, word);
-    if (holders < WELL_KNOWN) (holders === 0 ? unknown : rare).push(word);
+    const count = await countConversations(tx, word);
+    if (count === 0) unknown.push(word);
+    else if (count < WELL_KNOWN) rare.push(word);
     if (unknown.length > MOST_SUSPECTS) return [];
   }
   return unknown.length > 0 ? [unknown] : rare.slice(-MOST_SUSPECTS).map(word => [word]);
@@ -52,7 +47,7 @@ async function* listCorrections(
     let ways: Correction[][] = [[]];
     for (const word of suspects) {
       if (ways.length === 0) break;
-      const spellings = await findNearWords(tx, word.text, filters);
+      const spellings = await findNearWords(tx, word.text);
       ways = spellings
         .flatMap(spelling => ways.map(way => [...way, { word, spelling }]))
         .slice(0, MOST_ATTEMPTS);

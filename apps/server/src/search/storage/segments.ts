@@ -1,0 +1,137 @@
+import { TOKENIZER_VERSION } from '@aforesaid/text';
+import pLimit from 'p-limit';
+import { lockNames } from '../../conversations/lock-names';
+import { readConversations } from '../../conversations/read';
+import type { Transaction } from '../../db/database';
+import { buildSegments, SEGMENT_LIMITS, type BuiltSegment } from '../indexer';
+import {
+  insertSegments,
+  listConversationIds,
+  replacePassages,
+  updateMessageVectors,
+} from './write-rows';
+
+/** An import's segments that are less than half full are merged when there are this many. */
+const MERGE_THRESHOLD = 8;
+/** Bounds the memory of a transaction that rebuilds many segments. */
+const REBUILD_CONCURRENCY = 3;
+
+interface SegmentMembers {
+  id: string;
+  conversationIds: string[];
+}
+
+/**
+ * Returns the segments that `findSegments` selects, and keeps the user's other transactions from
+ * replacing any segment. Transactions that only add segments never take the lock.
+ */
+async function lockSegments(
+  tx: Transaction,
+  findSegments: () => Promise<SegmentMembers[]>
+): Promise<SegmentMembers[]> {
+  if ((await findSegments()).length === 0) return [];
+  await lockNames(tx, ['search segments']);
+  // The previous lock holder may have replaced them.
+  return findSegments();
+}
+
+async function findSegmentsContaining(
+  tx: Transaction,
+  conversationIds: string[]
+): Promise<SegmentMembers[]> {
+  if (conversationIds.length === 0) return [];
+  const { rows } = await tx.query<SegmentMembers>(
+    `SELECT id, conversation_ids AS "conversationIds" FROM search_segments
+     WHERE EXISTS (SELECT FROM unnest(conversation_ids) AS member WHERE member = ANY ($1))`,
+    [conversationIds]
+  );
+  return rows;
+}
+
+async function findSegmentsToMerge(tx: Transaction, importId: string): Promise<SegmentMembers[]> {
+  const { rows } = await tx.query<SegmentMembers>(
+    `SELECT id, conversation_ids AS "conversationIds" FROM search_segments
+     WHERE import_id = $1 AND 2 * cardinality(conversation_ids) < $2 AND 2 * text_length < $3`,
+    [importId, SEGMENT_LIMITS.conversationCount, SEGMENT_LIMITS.textLength]
+  );
+  return rows.length >= MERGE_THRESHOLD ? rows : [];
+}
+
+/** Replaces `segments` with new ones, built from the stored content of their conversations. */
+async function rebuildSegments(
+  tx: Transaction,
+  segments: SegmentMembers[],
+  omittedIds = new Set<string>()
+): Promise<void> {
+  const keptIds = segments
+    .flatMap(segment => segment.conversationIds)
+    .filter(id => !omittedIds.has(id));
+  const [conversations, deleted] = await Promise.all([
+    readConversations(tx, keptIds),
+    tx.query<{ version: number }>(
+      'DELETE FROM search_segments WHERE id = ANY ($1) RETURNING tokenizer_version AS version',
+      [segments.map(({ id }) => id)]
+    ),
+  ]);
+  // The stored tsvectors are not rewritten here, so an outdated segment stays marked as outdated.
+  const tokenizerVersion = Math.min(...deleted.rows.map(({ version }) => version));
+  await insertSegments(tx, await buildSegments(conversations), tokenizerVersion);
+}
+
+/** Call after deleting conversations. Cascades from an import or an account need no call. */
+export async function removeFromIndex(tx: Transaction, conversationIds: string[]): Promise<void> {
+  const omittedIds = new Set(conversationIds.map(id => id.toLowerCase()));
+  const segments = await lockSegments(tx, () => findSegmentsContaining(tx, conversationIds));
+  const limit = pLimit(REBUILD_CONCURRENCY);
+  await Promise.all(
+    segments.map(segment => limit(() => rebuildSegments(tx, [segment], omittedIds)))
+  );
+}
+
+/** Call after inserting or updating conversations, with the segments built from them. */
+export async function addToIndex(tx: Transaction, segments: BuiltSegment[]): Promise<void> {
+  await removeFromIndex(tx, listConversationIds(segments));
+  await Promise.all([insertSegments(tx, segments), replacePassages(tx, segments)]);
+  for (const importId of new Set(segments.map(segment => segment.importId))) {
+    const smallSegments = await lockSegments(tx, () => findSegmentsToMerge(tx, importId));
+    if (smallSegments.length > 0) await rebuildSegments(tx, smallSegments);
+  }
+}
+
+/** Call after changing the `import_id` of conversations. */
+export async function reassignSegments(tx: Transaction, conversationIds: string[]): Promise<void> {
+  for (const segment of await lockSegments(tx, () => findSegmentsContaining(tx, conversationIds))) {
+    const { rows: imports } = await tx.query<{ id: string }>(
+      'SELECT DISTINCT import_id AS id FROM conversations WHERE id = ANY ($1)',
+      [segment.conversationIds]
+    );
+    if (imports.length === 1) {
+      await tx.query('UPDATE search_segments SET import_id = $2 WHERE id = $1', [
+        segment.id,
+        imports[0]?.id,
+      ]);
+    } else {
+      await rebuildSegments(tx, [segment]);
+    }
+  }
+}
+
+/** A few of the segments that an earlier tokenizer built. */
+export async function findOutdatedSegments(tx: Transaction): Promise<SegmentMembers[]> {
+  const { rows } = await tx.query<SegmentMembers>({
+    name: 'search-outdated-segments',
+    text: `SELECT id, conversation_ids AS "conversationIds" FROM search_segments
+           WHERE tokenizer_version < ${TOKENIZER_VERSION} LIMIT ${REBUILD_CONCURRENCY}`,
+  });
+  return rows;
+}
+
+/** Rebuilds a few outdated segments and returns their count. Requires `exclusive` access. */
+export async function rebuildOutdatedSegments(tx: Transaction): Promise<number> {
+  const segments = await findOutdatedSegments(tx);
+  const conversationIds = segments.flatMap(segment => segment.conversationIds);
+  const rebuilt = await buildSegments(await readConversations(tx, conversationIds));
+  await updateMessageVectors(tx, rebuilt);
+  await addToIndex(tx, rebuilt);
+  return segments.length;
+}
