@@ -8,7 +8,7 @@ import {
 } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import type { Files } from '../platform';
-import { diskFile } from './disk-file';
+import { openDiskFile } from './disk-file';
 import {
   adoptTemporaryFolder,
   createTemporaryFolder,
@@ -18,7 +18,10 @@ import {
 
 const COPY_NAME = 'picked';
 
-/** Android reports a share as soon as an app is chosen, before that app has read the file. */
+/**
+ * On Android, Share.open resolves before the receiving app has read the file, and resolves with
+ * `success: false` for any app that sets no activity result. A shared file is thus removed later.
+ */
 const SHARED_FILE_LIFETIME_MS = 10 * 60_000;
 
 /** The server may queue a download behind the same user's earlier one. */
@@ -65,7 +68,7 @@ export const files: Files = {
     const folder = await copyToTemporaryFolder(picked.uri);
     try {
       const { path } = fileIn(folder, COPY_NAME);
-      const file = await diskFile(picked.name ?? 'Export', path, folder.path);
+      const file = await openDiskFile(picked.name ?? 'Export', path, folder.path);
       return { file, release: folder.remove };
     } catch (error) {
       await folder.remove();
@@ -74,16 +77,16 @@ export const files: Files = {
   },
 
   async shareText(fileName, text) {
-    const folder = await createTemporaryFolder();
-    const { path, uri } = fileIn(folder, fileName);
-    let wasShared = false;
+    const directory = await createTemporaryFolder();
+    const { path, uri } = fileIn(directory, fileName);
     try {
       await writeFile(path, text, 'utf8');
-      wasShared = (await Share.open({ url: uri, type: 'text/plain', failOnCancel: false })).success;
-    } finally {
-      if (wasShared) setTimeout(() => void folder.remove(), SHARED_FILE_LIFETIME_MS);
-      else await folder.remove();
+      await Share.open({ url: uri, type: 'text/plain', failOnCancel: false });
+    } catch (error) {
+      await directory.remove();
+      throw error;
     }
+    setTimeout(() => void directory.remove(), SHARED_FILE_LIFETIME_MS);
   },
 
   async saveDownload({ url, fileName }) {

@@ -7,8 +7,11 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { v4 as uuid } from 'uuid';
 
-/** Ours are named like the document picker's, by a UUID. iOS first puts a pick in an "Inbox". */
-const TEMPORARY_NAME = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$|-Inbox$/i;
+/**
+ * Matches our directories and the document picker's (a UUID), the iOS inbox that receives a picked
+ * file, and a partial iOS download.
+ */
+const TEMPORARY_NAME = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$|-Inbox$|^CFNetworkDownload_/i;
 
 const namesInUse = new Set<string>();
 

@@ -1,10 +1,8 @@
-import { LIMITS, megabytes } from '@aforesaid/contract';
-import { ExportRefusal } from '@aforesaid/importers';
 import { exists, moveFile, stat, writeFile } from '@dr.pogodin/react-native-fs';
 import { cancel, unzip, type ZipEntry } from 'react-native-zip-archive';
 
 const SIZE_CHECK_MS = 200;
-const LEAVES_ITS_FOLDER = /(^|[/\\])\.\.([/\\]|$)|:\\/;
+const PATH_TRAVERSAL = /(^|[/\\])\.\.([/\\]|$)|:\\/;
 
 export interface Zip {
   path: string;
@@ -19,17 +17,6 @@ function bringsOthersAlong(zip: Zip, entry: ZipEntry): boolean {
   return zip.entries.some(
     ({ path }) => path !== entry.path && `${withSlashes(path)}/`.startsWith(prefix)
   );
-}
-
-function checkSafeToUnpack(zip: Zip, entry: ZipEntry): void {
-  // An inner zip full of media may be larger than the limit, but it hardly grows when unpacked.
-  if (entry.size - entry.compressedSize > LIMITS.importUnpackedBytes) {
-    const limit = megabytes(LIMITS.importUnpackedBytes);
-    throw new ExportRefusal(`A file in this zip unpacks to more than the ${limit} limit.`);
-  }
-  if (LEAVES_ITS_FOLDER.test(entry.path) || bringsOthersAlong(zip, entry)) {
-    throw new Error("A zip entry's name is not safe to unpack.");
-  }
 }
 
 /** Zips made on Windows may have backslashes, which the two systems unpack differently. */
@@ -59,21 +46,28 @@ function guardSize(expectedPath: string, setAside: string, claimedSize: number):
   return () => clearInterval(timer);
 }
 
-/** Unpacks one entry into a folder of its own, and returns the file's path. */
-export async function unpackEntry(zip: Zip, entry: ZipEntry, folder: string): Promise<string> {
-  checkSafeToUnpack(zip, entry);
+/** Unpacks `entry` into `outputDirectory`, which must be unused, and returns the file's path. */
+export async function unpackEntry(
+  zip: Zip,
+  entry: ZipEntry,
+  outputDirectory: string
+): Promise<string> {
+  if (PATH_TRAVERSAL.test(entry.path) || bringsOthersAlong(zip, entry)) {
+    throw new Error('entry.path is not safe: it leaves outputDirectory or matches other entries.');
+  }
 
-  const target = `${folder}/zip`;
-  const expectedPath = `${target}/${entry.path}`;
-  // On Android the file library takes any path with a colon for a URI, so the name is dropped.
-  const unpacked = `${folder}/entry`;
+  const unzipDirectory = `${outputDirectory}/zip`;
+  const expectedPath = `${unzipDirectory}/${entry.path}`;
+  // On Android the file library parses a path with a colon as a URI, so entry.path is not kept.
+  const outputPath = `${outputDirectory}/entry`;
 
-  const stopGuard = guardSize(expectedPath, unpacked, entry.size);
-  await unzip(zip.path, target, { entries: [entry.path] }).finally(stopGuard);
+  const stopSizeGuard = guardSize(expectedPath, outputPath, entry.size);
+  await unzip(zip.path, unzipDirectory, { entries: [entry.path] }).finally(stopSizeGuard);
 
   const written = await findWritten(expectedPath);
-  if (written.size !== entry.size)
-    throw new Error("A zip entry's size is not what the zip claims.");
-  await moveFile(written.path, unpacked);
-  return unpacked;
+  if (written.size !== entry.size) {
+    throw new Error(`Unpacked ${written.size} bytes, but entry.size is ${entry.size}.`);
+  }
+  await moveFile(written.path, outputPath);
+  return outputPath;
 }

@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
+import { LIMITS } from '@aforesaid/contract';
 import { expect, it, vi } from 'vitest';
-import { diskFile } from '../disk-file';
+import { openDiskFile } from '../disk-file';
 import { caches, startEachWithEmptyCaches } from './support/caches';
 import { textOf } from './support/text-of';
 import { cancel, fakeZip, unzip, writeEntry, type FakeEntry } from './support/zip-library';
@@ -12,7 +13,7 @@ startEachWithEmptyCaches();
 
 async function fileHolding(content: string) {
   await fs.writeFile(`${caches}/picked`, content);
-  return diskFile('export.zip', `${caches}/picked`, caches);
+  return openDiskFile('export.zip', `${caches}/picked`, caches);
 }
 
 async function readFirst(...entries: FakeEntry[]) {
@@ -88,9 +89,27 @@ it('names the limit for an entry that claims to be past it', async () => {
   expect(unzip).not.toHaveBeenCalled();
 });
 
-it('refuses an entry that is larger than it claims', async () => {
+it('applies the unpacked size limit to the total of all entries', async () => {
+  const zip = await fileHolding(
+    fakeZip(
+      { path: 'a.json', content: '', claimedSize: LIMITS.importUnpackedBytes },
+      { path: 'b.json', content: '', claimedSize: 1000 }
+    )
+  );
+  // truncate creates a sparse file, which uses no disk space.
+  unzip.mockImplementationOnce(async (_, target) =>
+    fs.truncate(await writeEntry(target, 'a.json', ''), LIMITS.importUnpackedBytes)
+  );
+  const [first, second] = await zip.listZip();
+  await first!.readText()[Symbol.asyncIterator]().next();
+
+  await expect(textOf(second!.readText())).rejects.toThrow('2048 MB limit');
+  expect(unzip).toHaveBeenCalledOnce();
+});
+
+it('rejects an entry that is larger than its declared size', async () => {
   const entry = { path: 'a.json', content: '[1, 2, 3]', claimedSize: 2 };
-  await expect(readFirst(entry)).rejects.toThrow('not what the zip claims');
+  await expect(readFirst(entry)).rejects.toThrow('Unpacked 9 bytes, but entry.size is 2');
 });
 
 it('cancels an entry that outgrows its claim, and frees its space while Android writes on', async () => {

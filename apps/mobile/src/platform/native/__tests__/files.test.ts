@@ -72,7 +72,12 @@ describe('picking', () => {
 
   it("clears a killed run's copies, but not a file in use or anyone else's cache", async () => {
     const { file, release } = (await files.pick())!;
-    for (const name of [randomUUID(), 'app.aforesaid-Inbox', 'http-cache']) {
+    for (const name of [
+      randomUUID(),
+      'app.aforesaid-Inbox',
+      'CFNetworkDownload_a1.tmp',
+      'http-cache',
+    ]) {
       await writeEntry(`${caches}/${name}`, 'file', 'text');
     }
     await removeLeftovers();
@@ -84,25 +89,31 @@ describe('picking', () => {
 });
 
 describe('sharing', () => {
-  it('keeps the file for the receiving app, then removes it', async () => {
+  const getSharedUri = () => openShareSheet.mock.lastCall![0].url;
+
+  beforeEach(() => {
     vi.useFakeTimers();
-    openShareSheet.mockResolvedValue({ success: true, message: 'OK' });
-    await files.shareText('C# 50% é?.txt', 'Grüße');
-
-    const { url } = openShareSheet.mock.calls[0]![0];
-    expect(await describeFile(url)).toEqual({ name: 'C# 50% é?.txt', content: 'Grüße' });
-
-    vi.runAllTimers();
-    await vi.waitFor(expectNothingLeft, { timeout: 20_000 });
-  });
-
-  it('takes a dismissed sheet for no error', async () => {
+    // The result of a dismissed sheet and, on Android, of many completed shares.
     openShareSheet.mockImplementation(async ({ failOnCancel = true }) => {
       if (failOnCancel) throw new Error('User did not share');
       return { success: false, dismissedAction: true };
     });
+  });
+
+  it('percent-encodes the file name in the shared URI', async () => {
+    await files.shareText('C# 50% é?.txt', 'text');
+    expect(getSharedUri()).toMatch(/\/C%23%2050%25%20%C3%A9%3F\.txt$/);
+  });
+
+  it('keeps the file readable after a result of success: false', async () => {
+    await files.shareText('a.txt', 'Grüße');
+    expect(await describeFile(getSharedUri())).toEqual({ name: 'a.txt', content: 'Grüße' });
+  });
+
+  it('removes the file after ten minutes', async () => {
     await files.shareText('a.txt', 'text');
-    await expectNothingLeft();
+    vi.advanceTimersByTime(10 * 60_000);
+    await vi.waitFor(expectNothingLeft, { timeout: 20_000 });
   });
 
   it('passes a failure on', async () => {

@@ -13,9 +13,11 @@ function notAUri(path: string) {
 }
 
 export async function read(path: string, length: number, position: number, encoding: 'base64') {
-  const content = await fs.readFile(notAUri(path));
-  if (position >= content.length) throw new Error('Read at the end of the file');
-  return content.subarray(position, position + length).toString(encoding);
+  const file = await fs.open(notAUri(path));
+  const { buffer, bytesRead } = await file.read(Buffer.alloc(length), 0, length, position);
+  await file.close();
+  if (bytesRead === 0) throw new Error(`position ${position} is at the end of the file`);
+  return buffer.toString(encoding, 0, bytesRead);
 }
 
 export const writeFile = (path: string, text: string) => fs.writeFile(notAUri(path), text);
