@@ -1,10 +1,13 @@
 import type { ExportFile } from '../export-file';
 import type { ExportPlan } from '../export-plan';
+import type { Pace } from './pace';
 
 /** What the user picked: the files inside a zip, or one loose file. */
 export interface OpenedExport {
   isZip: boolean;
   files: ExportFile[];
+  /** Await inside a long loop that reads no file, so that the UI thread runs and Cancel works. */
+  pace: Pace;
 }
 
 /** One source's adapter. Any method may reject with `DamagedExport` or `ExportRefusal`. */

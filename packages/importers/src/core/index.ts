@@ -14,6 +14,7 @@ export * from './markdown';
 export * from './outside-code';
 export * from './pace';
 export * from './plan-records';
+export * from './record-index';
 export * from './records';
 export * from './replies';
 export * from './times';

@@ -1,69 +1,85 @@
 import { LIMITS, megabytes } from '@aforesaid/contract';
 import { asFields, asText, parseJson, type Fields } from './fields';
 
-/** Records carry much that is never kept, such as fetched pages, so they get more room. */
+/** Twice the stored limit, because records hold data that is discarded, such as fetched pages. */
 const MAX_LENGTH = 2 * LIMITS.conversationBytes;
 /** Parsed, an empty `{}` takes thirty times its length, so length alone doesn't bound memory. */
 const MAX_CONTAINERS = 1_500_000;
 const MAX_DEPTH = 200;
-const BULKY_LENGTH = 500;
-const HEAD_LENGTH = 2000;
+const MAX_OUTLINE_VALUE_LENGTH = 500;
+const PREFIX_LENGTH = 2000;
 const TITLE_FIELD = /"(?:title|name)"\s*:\s*("(?:[^"\\]|\\.)*")/;
 
 const TOO_LARGE = `It takes up more than ${megabytes(MAX_LENGTH)} in the file.`;
-const TOO_INTRICATE = 'It is nested too deeply, or has too many parts, to be read.';
+const TOO_COMPLEX = 'It is nested too deeply, or has too many parts, to be read.';
 
-/** One record of a JSON file, as text: counting and sorting records needs no parsing. */
-export class JsonElement {
-  /** Why its text was let go, if it passed a limit. */
+/** Where a record is in its file, in UTF-16 code units. It holds none of the record's text. */
+export interface JsonSpan {
+  offset: number;
+  length: number;
+  /** The user-facing reason, if the record exceeded a limit. */
   fault: string | undefined;
-  /** How much of it has been added so far. */
+}
+
+/** One record of a JSON file, as unparsed text. The text is discarded if it exceeds a limit. */
+export class JsonElement {
+  /** The number of code units appended so far. */
   length = 0;
-  private pieces: string[] = [];
-  private head = '';
-  private readonly bulkyValues: [start: number, end: number][] = [];
+  private chunks: string[] = [];
+  private prefix = '';
+  private readonly largeValues: [start: number, end: number][] = [];
 
-  add(piece: string): void {
-    if (this.length < HEAD_LENGTH) this.head += piece.slice(0, HEAD_LENGTH - this.length);
-    this.length += piece.length;
-    if (this.length > MAX_LENGTH) this.letGo(TOO_LARGE);
-    if (!this.fault) this.pieces.push(piece);
+  constructor(
+    readonly offset: number,
+    public fault?: string
+  ) {}
+
+  appendText(chunk: string): void {
+    if (this.length < PREFIX_LENGTH) this.prefix += chunk.slice(0, PREFIX_LENGTH - this.length);
+    this.length += chunk.length;
+    if (this.length > MAX_LENGTH) this.discardText(TOO_LARGE);
+    if (!this.fault) this.chunks.push(chunk);
   }
 
-  /** Notes where one of its own fields has an object or a list for a value. */
-  noteValue(start: number, end: number): void {
-    if (end - start > BULKY_LENGTH && !this.fault) this.bulkyValues.push([start, end]);
+  /** Records the file offsets of a top-level field's value that is an object or an array. */
+  markContainerValue(start: number, end: number): void {
+    if (end - start <= MAX_OUTLINE_VALUE_LENGTH || this.fault) return;
+    this.largeValues.push([start - this.offset, end - this.offset]);
   }
 
-  noteStructure(depth: number, containers: number): void {
-    if (depth > MAX_DEPTH || containers > MAX_CONTAINERS) this.letGo(TOO_INTRICATE);
+  checkStructure(depth: number, containerCount: number): void {
+    if (depth > MAX_DEPTH || containerCount > MAX_CONTAINERS) this.discardText(TOO_COMPLEX);
   }
 
-  /** Undefined if it is broken or passed a limit. */
+  getSpan(): JsonSpan {
+    return { offset: this.offset, length: this.length, fault: this.fault };
+  }
+
+  /** Returns undefined if the text is invalid JSON or was discarded. */
   parse(): unknown {
-    return parseJson(this.pieces.join(''));
+    return parseJson(this.chunks.join(''));
   }
 
-  /** Its small fields only, with null for the bulky ones, at a fraction of the cost of `parse`. */
+  /** Parses the record with null for its large values, at a fraction of the cost of `parse`. */
   outline(): Fields {
-    const text = this.pieces.join('');
+    const text = this.chunks.join('');
     let outline = '';
-    let from = 0;
-    for (const [start, end] of this.bulkyValues) {
-      outline += `${text.slice(from, start)}null`;
-      from = end;
+    let index = 0;
+    for (const [start, end] of this.largeValues) {
+      outline += `${text.slice(index, start)}null`;
+      index = end;
     }
-    return asFields(parseJson(outline + text.slice(from)));
+    return asFields(parseJson(outline + text.slice(index)));
   }
 
-  /** The first title in its text, to name it by even when it can't be parsed. */
+  /** The first title in the text, to identify a record that can't be parsed. */
   guessTitle(): string {
-    return asText(parseJson(TITLE_FIELD.exec(this.head)?.[1] ?? '""'));
+    return asText(parseJson(TITLE_FIELD.exec(this.prefix)?.[1] ?? '""'));
   }
 
-  private letGo(fault: string): void {
+  private discardText(fault: string): void {
     if (this.fault) return;
     this.fault = fault;
-    this.pieces = [];
+    this.chunks = [];
   }
 }

@@ -3,154 +3,170 @@ import { JsonElement } from './json-element';
 
 const QUOTE = 0x22;
 const BACKSLASH = 0x5c;
-const OPEN_LIST = 0x5b;
-const CLOSE_LIST = 0x5d;
+const OPEN_ARRAY = 0x5b;
+const CLOSE_ARRAY = 0x5d;
 const OPEN_OBJECT = 0x7b;
 const CLOSE_OBJECT = 0x7d;
 
-// `\s` takes in the byte-order mark.
-const NEXT_VALUE = /[^\s,]/g;
-const SCALAR_END = /[,\]]/g;
+// `\s` includes the byte-order mark.
+const SEPARATORS = /[\s,]*/y;
+const SCALAR = /[^,\]]*/y;
+/**
+ * Everything before the next bracket, or before the next string that is long, escaped or cut by
+ * the chunk's end. Hermes has no JIT and runs this several times as fast as a loop over characters.
+ * The repetition is bounded to limit the regex engine's backtracking stack.
+ */
+const PLAIN_TOKENS = /[^"{}[\]]*(?:"[^"\\]{0,64}"[^"{}[\]]*){0,100}/y;
 const WRAPPER_KEY = /[{,]\s*"conversations"\s*:\s*$/;
-const LOOK_BACK = 128;
+const LOOKBEHIND_LENGTH = 128;
 
-function find(pattern: RegExp, text: string, from: number): number {
-  pattern.lastIndex = from;
-  return pattern.test(text) ? pattern.lastIndex - 1 : text.length;
+/** Returns the index after the match at `start`. `pattern` is sticky and can match nothing. */
+function skipPattern(pattern: RegExp, text: string, start: number): number {
+  pattern.lastIndex = start;
+  pattern.test(text);
+  return pattern.lastIndex;
 }
 
-/** Whether an odd number of backslashes, none of them before `from`, comes just before `at`. */
-function isEscaped(text: string, at: number, from: number): boolean {
-  let start = at;
-  while (start > from && text.charCodeAt(start - 1) === BACKSLASH) start--;
-  return (at - start) % 2 === 1;
+/** Whether an odd number of backslashes, none of them before `minIndex`, precedes `index`. */
+function isEscaped(text: string, index: number, minIndex: number): boolean {
+  let runStart = index;
+  while (runStart > minIndex && text.charCodeAt(runStart - 1) === BACKSLASH) runStart--;
+  return (index - runStart) % 2 === 1;
 }
 
 /**
- * Finds where records begin and end by brackets and quotes alone, and leaves the rest to the
- * engine's `JSON.parse`: on a phone that is several times as fast as any parser in JavaScript.
- * Each scanning method takes a position in the piece and returns the position it got to.
+ * Finds record boundaries by brackets and quotes alone, and leaves parsing to the engine's
+ * `JSON.parse`: on a phone that is several times as fast as any parser in JavaScript.
+ * Each scan method takes an index into the chunk and returns the index to continue from.
  */
 class JsonSplitter {
-  private place: 'top' | 'list' | 'wrapped-list' | 'wrapper-end' = 'top';
+  private scope: 'root' | 'array' | 'wrapped-array' | 'wrapper-end' = 'root';
   private element: JsonElement | undefined;
-  private finished: JsonElement[] = [];
-  /** Where the element begins in the current piece: 0 if it began in an earlier one. */
-  private start = 0;
-  private valueStart = 0;
+  private completedElements: JsonElement[] = [];
+  /** The file offset of the current chunk. */
+  private chunkOffset = 0;
+  /** The file offset of the element's top-level value that is being scanned. */
+  private valueOffset = 0;
   private depth = 0;
-  private containers = 0;
-  private inString = false;
-  private afterBackslash = false;
-  private recentText = '';
+  private containerCount = 0;
+  private isInString = false;
+  private isAfterBackslash = false;
+  private previousText = '';
 
-  push(piece: string): JsonElement[] {
-    this.finished = [];
-    this.start = 0;
-    for (let at = 0; at < piece.length;) {
-      if (this.inString) at = this.scanString(piece, at);
-      else if (!this.element) at = this.scanGap(piece, at);
-      else if (this.depth === 0) at = this.scanScalar(piece, at, this.element);
-      else at = this.scanContainer(piece, at, this.element);
+  /** Returns the elements that end in `chunk`. */
+  scanChunk(chunk: string): JsonElement[] {
+    this.completedElements = [];
+    for (let index = 0; index < chunk.length;) {
+      if (this.isInString) index = this.scanString(chunk, index);
+      else if (!this.element) index = this.scanSeparators(chunk, index);
+      else if (this.depth === 0) index = this.scanScalar(chunk, index, this.element);
+      else index = this.scanContainer(chunk, index, this.element);
     }
-    this.element?.add(piece.slice(this.start));
-    this.recentText = this.textBefore(piece, piece.length);
-    return this.finished;
+    if (this.element) this.appendToElement(chunk, chunk.length, this.element);
+    this.previousText = this.getTextBefore(chunk, chunk.length);
+    this.chunkOffset += chunk.length;
+    return this.completedElements;
   }
 
-  end(): void {
-    if (this.element || this.place !== 'top') throw new DamagedExport(CUT_SHORT);
+  checkEnd(): void {
+    if (this.element || this.scope !== 'root') throw new DamagedExport(CUT_SHORT);
   }
 
-  private scanGap(piece: string, from: number): number {
-    const at = find(NEXT_VALUE, piece, from);
-    if (at === piece.length) return at;
-    const code = piece.charCodeAt(at);
-    if (this.place === 'top') {
-      if (code === OPEN_LIST) this.place = 'list';
-      else if (code === OPEN_OBJECT) this.begin(at, 1);
+  private scanSeparators(chunk: string, start: number): number {
+    const index = skipPattern(SEPARATORS, chunk, start);
+    if (index === chunk.length) return index;
+    const code = chunk.charCodeAt(index);
+    if (this.scope === 'root') {
+      if (code === OPEN_ARRAY) this.scope = 'array';
+      else if (code === OPEN_OBJECT) this.startElement(index, 1);
       else throw new DamagedExport(DAMAGED);
-    } else if (code !== CLOSE_LIST) {
-      this.begin(at, code === OPEN_OBJECT || code === OPEN_LIST ? 1 : 0);
-      this.inString = code === QUOTE;
-    } else if (this.place === 'list') {
-      this.place = 'top';
+    } else if (code !== CLOSE_ARRAY) {
+      this.startElement(index, code === OPEN_OBJECT || code === OPEN_ARRAY ? 1 : 0);
+      this.isInString = code === QUOTE;
+    } else if (this.scope === 'array') {
+      this.scope = 'root';
     } else {
-      this.place = 'wrapper-end';
-      this.begin(at, 1);
+      this.scope = 'wrapper-end';
+      this.startElement(index, 1);
     }
-    return at + 1;
+    return index + 1;
   }
 
-  private scanString(piece: string, at: number): number {
-    const from = this.afterBackslash ? at + 1 : at;
-    let quote = piece.indexOf('"', from);
-    while (quote !== -1 && isEscaped(piece, quote, from)) quote = piece.indexOf('"', quote + 1);
-    this.inString = quote === -1;
-    this.afterBackslash = this.inString && isEscaped(piece, piece.length, from);
-    return this.inString ? piece.length : quote + 1;
+  private scanString(chunk: string, index: number): number {
+    const start = this.isAfterBackslash ? index + 1 : index;
+    let quote = chunk.indexOf('"', start);
+    while (quote !== -1 && isEscaped(chunk, quote, start)) quote = chunk.indexOf('"', quote + 1);
+    this.isInString = quote === -1;
+    this.isAfterBackslash = this.isInString && isEscaped(chunk, chunk.length, start);
+    return this.isInString ? chunk.length : quote + 1;
   }
 
-  private scanScalar(piece: string, from: number, element: JsonElement): number {
-    const end = find(SCALAR_END, piece, from);
-    return end < piece.length ? this.finish(piece, end, element) : end;
+  private scanScalar(chunk: string, start: number, element: JsonElement): number {
+    const end = skipPattern(SCALAR, chunk, start);
+    return end < chunk.length ? this.completeElement(chunk, end, element) : end;
   }
 
-  private scanContainer(piece: string, from: number, element: JsonElement): number {
-    const offset = element.length - this.start;
-    let at = from;
-    while (at < piece.length) {
-      const code = piece.charCodeAt(at++);
+  private scanContainer(chunk: string, start: number, element: JsonElement): number {
+    let index = skipPattern(PLAIN_TOKENS, chunk, start);
+    while (index < chunk.length) {
+      const code = chunk.charCodeAt(index++);
       if (code === QUOTE) {
-        at = this.scanString(piece, at);
-      } else if (code === OPEN_OBJECT || code === OPEN_LIST) {
+        index = this.scanString(chunk, index);
+      } else if (code === CLOSE_OBJECT || code === CLOSE_ARRAY) {
+        if (--this.depth === 0) return this.completeElement(chunk, index, element);
         if (this.depth === 1) {
-          if (code === OPEN_LIST && this.enterWrappedList(piece, at - 1)) return at;
-          this.valueStart = offset + at - 1;
+          element.markContainerValue(this.valueOffset, this.chunkOffset + index);
         }
-        element.noteStructure(++this.depth, ++this.containers);
-      } else if (code === CLOSE_OBJECT || code === CLOSE_LIST) {
-        if (--this.depth === 0) return this.finish(piece, at, element);
-        if (this.depth === 1) element.noteValue(this.valueStart, offset + at);
+      } else {
+        if (this.depth === 1) {
+          if (code === OPEN_ARRAY && this.enterWrappedArray(chunk, index - 1)) return index;
+          this.valueOffset = this.chunkOffset + index - 1;
+        }
+        element.checkStructure(++this.depth, ++this.containerCount);
       }
+      index = skipPattern(PLAIN_TOKENS, chunk, index);
     }
-    return at;
+    return index;
   }
 
-  /** An outermost object counts as a record until it turns out to hold `"conversations": [`. */
-  private enterWrappedList(piece: string, at: number): boolean {
-    if (this.place !== 'top' || !WRAPPER_KEY.test(this.textBefore(piece, at))) return false;
-    this.place = 'wrapped-list';
+  /** A root object is treated as a record until it turns out to hold `"conversations": [`. */
+  private enterWrappedArray(chunk: string, index: number): boolean {
+    if (this.scope !== 'root' || !WRAPPER_KEY.test(this.getTextBefore(chunk, index))) return false;
+    this.scope = 'wrapped-array';
     this.element = undefined;
     return true;
   }
 
-  private textBefore(piece: string, at: number): string {
-    return (this.recentText + piece.slice(Math.max(0, at - LOOK_BACK), at)).slice(-LOOK_BACK);
+  private getTextBefore(chunk: string, index: number): string {
+    const text = this.previousText + chunk.slice(Math.max(0, index - LOOKBEHIND_LENGTH), index);
+    return text.slice(-LOOKBEHIND_LENGTH);
   }
 
-  private begin(at: number, depth: number): void {
-    this.element = new JsonElement();
-    this.start = at;
+  private startElement(index: number, depth: number): void {
+    this.element = new JsonElement(this.chunkOffset + index);
     this.depth = depth;
-    this.containers = depth;
+    this.containerCount = depth;
   }
 
-  private finish(piece: string, end: number, element: JsonElement): number {
-    element.add(piece.slice(this.start, end));
-    if (this.place === 'wrapper-end') this.place = 'top';
-    else this.finished.push(element);
+  private appendToElement(chunk: string, end: number, element: JsonElement): void {
+    element.appendText(chunk.slice(Math.max(0, element.offset - this.chunkOffset), end));
+  }
+
+  private completeElement(chunk: string, end: number, element: JsonElement): number {
+    this.appendToElement(chunk, end, element);
+    if (this.scope === 'wrapper-end') this.scope = 'root';
+    else this.completedElements.push(element);
     this.element = undefined;
     return end;
   }
 }
 
 /**
- * The records of a JSON list, of `{"conversations": […]}`, of JSON Lines, or a lone object.
- * Rejects with `DamagedExport` if the text is none of these or is cut short.
+ * Yields the records of a JSON array, of `{"conversations": […]}`, of JSON Lines, or a lone object.
+ * Rejects with `DamagedExport` if the text is none of these or is truncated.
  */
-export async function* splitJson(text: AsyncIterable<string>): AsyncGenerator<JsonElement> {
+export async function* splitJson(chunks: AsyncIterable<string>): AsyncGenerator<JsonElement> {
   const splitter = new JsonSplitter();
-  for await (const piece of text) yield* splitter.push(piece);
-  splitter.end();
+  for await (const chunk of chunks) yield* splitter.scanChunk(chunk);
+  splitter.checkEnd();
 }

@@ -31,10 +31,11 @@ export function checkInnerZips(zips: ExportFile[]): void {
   checkUnpacked(zips.reduce((sum, zip) => sum + Math.max(0, zip.size - zip.storedSize), 0));
 }
 
-export function checkCount(conversations: number): void {
-  if (conversations > LIMITS.importConversations) {
-    throw new ExportRefusal(
-      `${TOO_LARGE}: the limit is ${withCommas(LIMITS.importConversations)} conversations`
-    );
+export function checkCount(
+  conversationCount: number,
+  limit: number = LIMITS.importConversations
+): void {
+  if (conversationCount > limit) {
+    throw new ExportRefusal(`${TOO_LARGE}: the limit is ${withCommas(limit)} conversations`);
   }
 }

@@ -57,5 +57,5 @@ export async function openExport(picked: ExportFile, pace: Pace): Promise<Opened
   const start = await readStart(file, 4);
   if (start === '') throw new DamagedExport('The file is empty. Download it again.');
   const isZip = ZIP_SIGNATURES.includes(start);
-  return { isZip, files: isZip ? await file.listZip() : [file] };
+  return { isZip, files: isZip ? await file.listZip() : [file], pace };
 }

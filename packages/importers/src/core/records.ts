@@ -59,10 +59,8 @@ export function unreadable(element: JsonElement): Failure {
   return failure(element.guessTitle(), element.fault ?? "It isn't valid JSON.");
 }
 
-/** Never throws: one broken record is one failed conversation. */
-export function readRecord(element: JsonElement, convert: ConvertRecord): ReadOutcome {
-  const record = element.parse();
-  if (record === undefined) return unreadable(element);
+/** Never throws: a record that `convert` rejects or throws on is one failed conversation. */
+export function convertRecord(record: unknown, convert: ConvertRecord): ReadOutcome {
   const { title, name } = asFields(record);
   try {
     const outcome = isFields(record) ? convert(record) : undefined;
@@ -70,4 +68,10 @@ export function readRecord(element: JsonElement, convert: ConvertRecord): ReadOu
   } catch {
     return failure(firstText(title, name), "It couldn't be read.");
   }
+}
+
+/** Parses `element` and converts it. Never throws. */
+export function readRecord(element: JsonElement, convert: ConvertRecord): ReadOutcome {
+  const record = element.parse();
+  return record === undefined ? unreadable(element) : convertRecord(record, convert);
 }

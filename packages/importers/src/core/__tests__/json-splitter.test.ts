@@ -69,7 +69,7 @@ describe('splitJson', () => {
     expect(next!.parse()).toEqual({ a: 1 });
   });
 
-  it('outlines a record without its bulky fields, in any order', async () => {
+  it('parses an outline with null for each large value', async () => {
     const bulk = Array(200).fill({ name: 'inner' });
     const text = JSON.stringify([
       0,
