@@ -2,6 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { describe, expect } from 'vitest';
 import { recipeFor } from '../../apps/mobile/src/features/local-sources/recipes';
@@ -76,16 +77,15 @@ test('a run resumes after the last stored batch of a killed process', async ({
   await writeChatFiles(chatDirectory, 101);
   const connectorPath = join(homeDirectory, 'connector.mjs');
   await writeFile(connectorPath, (await server.request('GET', '/connector.mjs')).body);
+  proxy.injectFaults(push => (push.titles.length === 1 ? 'no-response' : undefined));
   const child = spawn(process.execPath, [connectorPath, 'lm-studio', '--server', proxy.url], {
     env: { HOME: homeDirectory, USERPROFILE: homeDirectory, AFORESAID_KEY: account.key },
-    stdio: 'ignore',
   });
-  proxy.injectFaults(push => {
-    if (push.index !== 1) return undefined;
-    child.kill('SIGKILL');
-    return 'reset-before-store';
+  createInterface(child.stdout).on('line', line => {
+    if (line.startsWith('100 chats sent')) child.kill('SIGKILL');
   });
   expect(await once(child, 'exit')).toEqual([null, 'SIGKILL']);
+  proxy.injectFaults(() => undefined);
 
   expect((await syncLmStudio()).stdout).toContain('Sent 1 chat: 1 new. 100 unchanged.');
 });

@@ -62,7 +62,7 @@ async function sync(
     return host.wait(seconds);
   };
   const archive = { server, key, waitForRateLimit };
-  const sentLog = await openSentLog({ homeDir: host.homeDir, tool, server, key });
+  const sentLog = openSentLog({ homeDir: host.homeDir, tool, server, key });
   return runSync({ source, archive, sentLog, terminal, isWatching, isDryRun, wait: host.wait });
 }
 

@@ -1,6 +1,6 @@
 import { ConnectorError, Outage } from './errors';
 import type { Host } from './host';
-import { syncOnce, type Sync } from './sync';
+import { syncChanges, type Sync } from './sync';
 import { Tally } from './tally';
 
 const RETRY_SECONDS = [1, 2, 4, 8, 8];
@@ -15,7 +15,7 @@ async function syncThroughOutages(run: Run, tally: Tally): Promise<void> {
   for (let retries = 0; ; retries++) {
     const sentBefore = tally.changed;
     try {
-      return await syncOnce(run, tally);
+      return await syncChanges(run, tally);
     } catch (error) {
       if (!(error instanceof Outage)) throw error;
       if (tally.changed > sentBefore) retries = 0;

@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
-import { mkdir, readFile } from 'node:fs/promises';
+import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import type { ConversationInput } from '@aforesaid/contract';
 import { parseJson } from '@aforesaid/importers';
 import writeFileAtomic from 'write-file-atomic';
 import { z } from 'zod';
-import { ConnectorError, unlessMissing } from './errors';
+import { ConnectorError } from './errors';
 
 const VERSION = 1;
 
@@ -16,7 +16,8 @@ const logSchema = z.object({ version: z.literal(VERSION), sent: z.record(z.strin
 export interface SentLog {
   /** Of the copy that was last sent. */
   fingerprintOf(externalId: string): string | undefined;
-  add(conversations: ConversationInput[]): Promise<void>;
+  /** Synchronous, so that concurrent batches cannot interleave their read-modify-write. */
+  add(conversations: ConversationInput[]): void;
 }
 
 export interface SentLogOwner {
@@ -38,10 +39,9 @@ export function fingerprint({ title, messages }: ConversationInput): string {
   ]);
 }
 
-async function readLog(path: string): Promise<Record<string, string>> {
-  const text = await unlessMissing(readFile(path, 'utf8'));
-  if (text === undefined) return {};
-  const stored = parseJson(text);
+function readLog(path: string): Record<string, string> {
+  if (!existsSync(path)) return {};
+  const stored = parseJson(readFileSync(path, 'utf8'));
   const log = logSchema.safeParse(stored).data;
   if (log) return log.sent;
   throw new ConnectorError(
@@ -51,17 +51,19 @@ async function readLog(path: string): Promise<Record<string, string>> {
   );
 }
 
-export async function openSentLog({ homeDir, tool, server, key }: SentLogOwner): Promise<SentLog> {
+export function openSentLog({ homeDir, tool, server, key }: SentLogOwner): SentLog {
   const path = join(homeDir, '.aforesaid', `${tool}-${digest([server, key])}.json`);
-  let sent = await readLog(path);
+  let sent = readLog(path);
   return {
     fingerprintOf: externalId => sent[digest(externalId)],
-    async add(conversations) {
-      // Read afresh, since another connector may be watching another folder with the same key.
-      sent = await readLog(path);
-      for (const each of conversations) sent[digest(each.externalId)] = fingerprint(each);
-      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      await writeFileAtomic(path, JSON.stringify({ version: VERSION, sent }), { mode: 0o600 });
+    add(conversations) {
+      // Another process may be syncing a different directory with the same key.
+      sent = readLog(path);
+      for (const conversation of conversations) {
+        sent[digest(conversation.externalId)] = fingerprint(conversation);
+      }
+      mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+      writeFileAtomic.sync(path, JSON.stringify({ version: VERSION, sent }), { mode: 0o600 });
     },
   };
 }

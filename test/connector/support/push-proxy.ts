@@ -8,8 +8,8 @@ export interface RecordedPush {
   byteCount: number;
 }
 
-/** A status to answer with in the archive's place, or the point at which to reset the connection. */
-type Fault = number | 'reset-before-store' | 'reset-after-store';
+/** An HTTP status to return instead of forwarding the request, or a connection failure. */
+type Fault = number | 'no-response' | 'reset-before-store' | 'reset-after-store';
 type FaultInjector = (push: RecordedPush) => Fault | undefined;
 
 /** A reverse proxy for `POST /push` that records each request and can inject faults. */
@@ -28,6 +28,7 @@ export async function startPushProxy(archiveUrl: string) {
     pushes.push(push);
 
     const fault = getFault(push);
+    if (fault === 'no-response') return undefined;
     if (fault === 'reset-before-store') return response.destroy();
     if (typeof fault === 'number') {
       return response.writeHead(fault, { Location: `${archiveUrl}/push` }).end();
