@@ -1,14 +1,13 @@
 import {
   LIMITS,
   searchRequestSchema,
-  UNKNOWN_MODEL,
   type SearchPage,
   type SearchRequest,
   type SearchResult,
 } from '@aforesaid/contract';
 import type { Stored } from '@aforesaid/server/conversations/read';
 import { isPrompt } from '@aforesaid/server/conversations/turns';
-import { toFilters, type Filters } from '@aforesaid/server/search/querying/filters';
+import { createFilterPredicate, toFilters } from '@aforesaid/server/search/querying/filters';
 import {
   cutSnippet,
   matchConversation,
@@ -27,16 +26,6 @@ const UNSEARCHED: ConversationMatch = { together: true, ordinal: null, matchCoun
 
 const cursorSchema = z.coerce.number().int().min(0).default(0);
 
-function passes({ source, model, createdAt }: Stored, filters: Filters): boolean {
-  const [sources, models, from, before] = filters;
-  return (
-    (!sources || sources.includes(source)) &&
-    (!models || models.includes(model ?? UNKNOWN_MODEL)) &&
-    (!from || new Date(createdAt) >= from) &&
-    (!before || new Date(createdAt) < before)
-  );
-}
-
 function byRank(a: Found, b: Found): number {
   return (
     Number(b.together) - Number(a.together) ||
@@ -52,15 +41,17 @@ function toResult({ conversation, ordinal, matchCount }: Found, query: Query): S
   return { conversationId: id, title, source, model, createdAt, ordinal, snippet, matchCount };
 }
 
-/** Finds what the server would by reading everything, and ranks more simply. */
+/** Returns the same matches as the server, by a full scan and with a simpler ranking. */
 export function searchAll(conversations: Stored[], request: SearchRequest): SearchPage {
   const search = checked(searchRequestSchema, request, 400);
   const start = checked(cursorSchema, search.cursor, 400);
-  const filters = toFilters(search);
+  const matchesFilters = createFilterPredicate(toFilters(search));
   const { q } = search;
   const query = parseQuery(q);
   const found = conversations
-    .filter(conversation => passes(conversation, filters))
+    .filter(({ source, model, createdAt }) =>
+      matchesFilters({ source, model, createdAt: Date.parse(createdAt) })
+    )
     .flatMap(conversation => {
       const contents = conversation.messages.map(({ content }) => content);
       const match = q ? matchConversation({ ...conversation, contents }, query) : UNSEARCHED;

@@ -52,10 +52,15 @@ CREATE TABLE conversations (
   -- Of the copy that last changed this conversation, before anything was merged into it.
   content_hash text NOT NULL,
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, source, external_id),
   FOREIGN KEY (user_id, import_id) REFERENCES imports ON DELETE CASCADE
 );
-CREATE INDEX conversations_by_import ON conversations (user_id, import_id);
+-- The predicates of the partial indexes in this file are always true. They hide an index from
+-- queries that don't filter on that column. With missing or stale statistics, the planner would
+-- otherwise choose it for foreign key checks and cascades, and scan all of the user's rows per row.
+CREATE UNIQUE INDEX conversations_by_external_id ON conversations (user_id, source, external_id)
+  WHERE external_id IS NOT NULL;
+CREATE INDEX conversations_by_import ON conversations (user_id, import_id)
+  WHERE import_id IS NOT NULL;
 CALL isolate_by_user('conversations');
 
 -- Rows that fit a page stay uncompressed, since compressing them would dominate an import.
@@ -84,7 +89,8 @@ CREATE TABLE gemini_prompt_times (
   PRIMARY KEY (user_id, conversation_id, epoch_second),
   FOREIGN KEY (user_id, conversation_id) REFERENCES conversations ON DELETE CASCADE
 );
-CREATE INDEX gemini_prompt_times_by_second ON gemini_prompt_times (user_id, epoch_second);
+CREATE INDEX gemini_prompt_times_by_second ON gemini_prompt_times (user_id, epoch_second)
+  WHERE epoch_second IS NOT NULL;
 CALL isolate_by_user('gemini_prompt_times');
 
 CREATE TABLE export_links (

@@ -1,4 +1,4 @@
-import type { ConversationInput } from '@aforesaid/contract';
+import { LIMITS, type ConversationInput } from '@aforesaid/contract';
 import { leading } from '@aforesaid/text';
 import { shorten, type CleanMessage, type Copy } from './copy';
 import { isPrompt } from './turns';
@@ -13,6 +13,10 @@ export interface Archived extends Copy {
 }
 
 const PROMPT_TITLE_CHARACTERS = 80;
+/** JSON escapes a control character as \u0000. */
+const MAX_JSON_BYTES_PER_CHARACTER = 6;
+/** Upper bounds on the characters that keys and metadata add to the message content. */
+const MAX_OVERHEAD_CHARACTERS = { conversation: 4000, message: LIMITS.modelCharacters + 100 };
 
 export function titleFromPrompt(messages: CleanMessage[]): string {
   const prompt = (messages.find(isPrompt) ?? messages[0])?.content ?? '';
@@ -43,4 +47,15 @@ export function toArchiveLine(conversation: Archived): string {
   }));
   const line: ConversationInput = { externalId, title, model, createdAt, updatedAt, messages };
   return `${JSON.stringify(line)}\n`;
+}
+
+/** True if the archive line exceeds LIMITS.conversationBytes, which would prevent a restore. */
+export function exceedsSizeLimit(conversation: Archived): boolean {
+  const maxCharacters = conversation.messages.reduce(
+    (sum, { content }) => sum + content.length + MAX_OVERHEAD_CHARACTERS.message,
+    MAX_OVERHEAD_CHARACTERS.conversation
+  );
+  // The bound avoids serializing all but the largest conversations.
+  if (maxCharacters * MAX_JSON_BYTES_PER_CHARACTER <= LIMITS.conversationBytes) return false;
+  return new TextEncoder().encode(toArchiveLine(conversation)).length > LIMITS.conversationBytes;
 }

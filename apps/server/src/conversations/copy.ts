@@ -20,19 +20,23 @@ export interface Copy {
 
 const TITLE_CHARACTERS = 1000;
 const LATEST_TIME = Date.UTC(2200, 0);
+const NORMALIZED_TIME = /\.\d{3}Z$/;
 
 export function shorten(text: string, characters: number): string {
   return leading(text, characters) === text ? text : `${leading(text, characters - 1).trimEnd()}…`;
 }
 
 /**
- * Times become UTC with milliseconds, so they compare as text. Zero is how many programs say
- * "no time", and a time centuries ahead would make every later copy look stale.
+ * Normalizes to UTC with milliseconds, so that timestamps compare as strings. Returns null for the
+ * epoch, which many programs write for "unknown", and from LATEST_TIME on, which would make every
+ * later copy look stale.
  */
 function cleanTime(time: string | null | undefined): string | null {
-  const milliseconds = time ? Date.parse(time) : 0;
+  if (!time) return null;
+  const milliseconds = Date.parse(time);
   const isPlausible = milliseconds > 0 && milliseconds < LATEST_TIME;
-  return isPlausible ? new Date(milliseconds).toISOString() : null;
+  if (!isPlausible) return null;
+  return NORMALIZED_TIME.test(time) ? time : new Date(milliseconds).toISOString();
 }
 
 function cleanModel(model: string | null | undefined): string | null {

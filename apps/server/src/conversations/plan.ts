@@ -1,5 +1,5 @@
-import { LIMITS, type ImportCounts, type StoreOutcome } from '@aforesaid/contract';
-import { toArchiveLine, withDefaults, type Archived } from './archived';
+import type { ImportCounts, StoreOutcome } from '@aforesaid/contract';
+import { exceedsSizeLimit, withDefaults, type Archived } from './archived';
 import type { Copy } from './copy';
 import { mergeCopy, type MergeContext } from './merge';
 import { createTakeover, isTimeGroup, type Takeover } from './time-groups';
@@ -29,12 +29,6 @@ export function countOutcomes(outcomes: StoreOutcome[]): ImportCounts {
   return counts;
 }
 
-function isTooLarge(conversation: Archived): boolean {
-  const line = toArchiveLine(conversation);
-  const mayBe = line.length * 3 > LIMITS.conversationBytes;
-  return mayBe && new TextEncoder().encode(line).length > LIMITS.conversationBytes;
-}
-
 /** Decides what a batch of copies does to the `stored` conversations that it could touch. */
 export function planChanges(stored: Archived[], copies: Copy[], context: MergeContext): Plan {
   const held = new Map(stored.map(conversation => [conversation.externalId, conversation]));
@@ -51,7 +45,7 @@ export function planChanges(stored: Archived[], copies: Copy[], context: MergeCo
     const before = held.get(copy.externalId);
     const after = mergeCopy(before, copy, context);
     if (!after) return 'skipped';
-    if (isTooLarge(after)) return 'failed';
+    if (exceedsSizeLimit(after)) return 'failed';
     write(after, copy);
     return before ? 'updated' : 'new';
   }

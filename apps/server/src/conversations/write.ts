@@ -1,5 +1,6 @@
 import type { Source } from '@aforesaid/contract';
 import type { Transaction } from '../db/database';
+import { encodeTextArray } from '../db/text-array';
 import { buildSegments, listVectors } from '../search/indexer';
 import { addToIndex, removeFromIndex } from '../search/storage/segments';
 import type { Archived } from './archived';
@@ -52,9 +53,11 @@ function insertMessages(tx: Transaction, rows: Row[], vectors: string[]): Promis
   return tx.query(
     `INSERT INTO messages
        (user_id, conversation_id, ordinal, role, kind, model, created_at, content, search_vector)
-     SELECT (SELECT current_subject()), *
+     SELECT (SELECT current_subject()),
+            conversation_id, ordinal, role, kind, model, created_at, content, vector::tsvector
      FROM unnest($1::uuid[], $2::integer[], $3::text[], $4::text[], $5::text[], $6::timestamptz[],
-                 $7::text[], string_to_array($8, E'\\n')::tsvector[])`,
+                 $7::text[], $8::text[])
+       AS input (conversation_id, ordinal, role, kind, model, created_at, content, vector)`,
     [
       rows.flatMap(row => row.messages.map(() => row.id)),
       rows.flatMap(row => row.messages.map((_, ordinal) => ordinal)),
@@ -62,8 +65,8 @@ function insertMessages(tx: Transaction, rows: Row[], vectors: string[]): Promis
       messages.map(({ kind }) => kind),
       messages.map(({ model }) => model),
       messages.map(({ createdAt }) => createdAt),
-      messages.map(({ content }) => content),
-      vectors.join('\n'),
+      encodeTextArray(messages.map(({ content }) => content)),
+      encodeTextArray(vectors),
     ]
   );
 }
