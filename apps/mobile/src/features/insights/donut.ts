@@ -12,6 +12,17 @@ export function donutSlices(counts: number[]): string[] {
   });
 }
 
+/** The index of the slice whose sector contains (`x`, `y`), measured from the donut's centre. */
+export function findSliceIndex(counts: number[], x: number, y: number): number {
+  const total = counts.reduce((sum, count) => sum + count, 0);
+  const turnFraction = (Math.atan2(x, -y) / (2 * Math.PI) + 1) % 1;
+  let cumulativeCount = 0;
+  return counts.findIndex(count => {
+    cumulativeCount += count;
+    return turnFraction < cumulativeCount / total;
+  });
+}
+
 /** "27%". Rounding never turns a part into nothing, or into the whole. */
 export function formatShare(count: number, total: number): string {
   const percent = Math.round((100 * count) / total);

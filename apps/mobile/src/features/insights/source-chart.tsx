@@ -1,11 +1,11 @@
 import { SOURCE_LABELS, type Insights } from '@aforesaid/contract';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { countOf } from '../../lib/format';
 import { RADIUS, Text, Touchable, useColors } from '../../ui';
 import { ChartCard, type ChartProps } from './chart-card';
-import { DONUT_RADIUS, donutSlices, formatShare } from './donut';
+import { DONUT_RADIUS, donutSlices, findSliceIndex, formatShare } from './donut';
 
 const SIZE = 2 * DONUT_RADIUS;
 
@@ -22,7 +22,7 @@ export function SourceChart({ sources, onSearch }: SourceChartProps): ReactEleme
           {sources.map(({ source, count }) => (
             <Touchable
               key={source}
-              aria-label={`${SOURCE_LABELS[source]}: ${countOf(count, 'conversation')}, ${formatShare(count, total)}`}
+              aria-label={`${SOURCE_LABELS[source]}: ${formatShare(count, total)}, ${countOf(count, 'conversation')}`}
               onPress={() => onSearch({ source: [source] })}
               style={styles.entry}
             >
@@ -42,9 +42,28 @@ export function SourceChart({ sources, onSearch }: SourceChartProps): ReactEleme
 /** Screen readers and keyboards get the same figures and actions from the legend. */
 function Donut({ sources, onSearch }: SourceChartProps): ReactElement {
   const colors = useColors();
-  const slices = donutSlices(sources.map(({ count }) => count));
+  const donutRef = useRef<View>(null);
+  const counts = sources.map(({ count }) => count);
+  const slices = donutSlices(counts);
+
+  // The touch target is the whole sector: the ring alone is narrower than a thumb.
+  function searchPressedSource({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    donutRef.current?.measure((_x, _y, width, height, left, top) => {
+      const index = findSliceIndex(counts, pageX - left - width / 2, pageY - top - height / 2);
+      const pressed = sources[index];
+      if (pressed) onSearch({ source: [pressed.source] });
+    });
+  }
+
   return (
-    <View aria-hidden testID="donut" style={styles.donut}>
+    <Touchable
+      ref={donutRef}
+      aria-hidden
+      tabIndex={-1}
+      testID="donut"
+      onPress={searchPressedSource}
+      style={styles.donut}
+    >
       <Svg width="100%" height="100%" viewBox={`${-DONUT_RADIUS} ${-DONUT_RADIUS} ${SIZE} ${SIZE}`}>
         {sources.map(({ source }, index) => (
           <Path
@@ -53,11 +72,10 @@ function Donut({ sources, onSearch }: SourceChartProps): ReactElement {
             fill={colors[source]}
             stroke={sources.length > 1 ? colors.surface : 'none'}
             strokeWidth={2}
-            onPress={() => onSearch({ source: [source] })}
           />
         ))}
       </Svg>
-    </View>
+    </Touchable>
   );
 }
 

@@ -57,6 +57,6 @@ function Bar({ percent }: { percent: number }): ReactElement {
 const styles = StyleSheet.create({
   model: { gap: 4, paddingVertical: 6 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  rank: { fontVariant: ['tabular-nums'] },
+  rank: { minWidth: 17, fontVariant: ['tabular-nums'] },
   name: { flex: 1 },
 });

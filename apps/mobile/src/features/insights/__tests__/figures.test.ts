@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { donutSlices, formatShare } from '../donut';
+import { donutSlices, findSliceIndex, formatShare } from '../donut';
 import { describeMonth } from '../months';
 
 test('a month runs to its last day, in a leap year too', () => {
@@ -27,4 +27,13 @@ test('each slice starts where the one before it ends', () => {
 
 test('a lone slice goes round by the bottom of the ring', () => {
   expect(donutSlices([7])[0]).toContain('0.00 56.00');
+});
+
+test.each([
+  [1, -40, 0],
+  [40, 1, 1],
+  [-1, 40, 2],
+  [-1, -40, 2],
+])('the point (%i, %i) is in slice %i', (x, y, expectedIndex) => {
+  expect(findSliceIndex([1, 1, 2], x, y)).toBe(expectedIndex);
 });
