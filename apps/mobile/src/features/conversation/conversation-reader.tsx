@@ -1,7 +1,7 @@
 import type { Conversation } from '@aforesaid/contract';
 import type { Query } from '@aforesaid/text';
 import MessageSquareDashed from 'lucide-react-native/icons/message-square-dashed';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState, GUTTER, makeStyles, useIsWide } from '../../ui';
@@ -27,8 +27,7 @@ export function ConversationReader({
 }: ConversationReaderProps): ReactElement {
   const styles = useStyles();
   const messages = useMemo(() => conversation.messages.map(toRows), [conversation.messages]);
-  const [isShown, setIsShown] = useState(false);
-  const matches = useMatches({ conversation, messages, query, at, canCount: isShown });
+  const matches = useMatches({ conversation, messages, query, at });
   const insets = useSafeAreaInsets();
   const bottom = GUTTER + (useIsWide() ? 0 : insets.bottom);
   const hasBar = query.required.length > 0 && matches.total !== 0;
@@ -49,7 +48,6 @@ export function ConversationReader({
         query={query}
         current={matches.current}
         endSpace={bottom + (hasBar ? MATCH_BAR_SPACE : 0)}
-        onReady={() => setIsShown(true)}
       />
       {hasBar && <MatchBar words={words} matches={matches} bottom={bottom} />}
     </View>

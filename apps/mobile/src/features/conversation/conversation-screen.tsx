@@ -9,6 +9,10 @@ import type { SearchStackScreenProps } from '../../navigation/routes';
 import { Button, EmptyState, ErrorState, LoadingState } from '../../ui';
 import { ConversationHeader } from './conversation-header';
 import { ConversationReader } from './conversation-reader';
+import { warmUpLexer } from './markdown/warm-up-lexer';
+
+// This module is preloaded while Search is shown.
+void warmUpLexer();
 
 export function ConversationScreen({
   route,

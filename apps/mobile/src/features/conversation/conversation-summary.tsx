@@ -66,7 +66,7 @@ export function ConversationSummary({
               {/* A local model's name can be a file path. */}
               {model.split('/').at(-1)}
             </Text>
-            <Text {...METADATA_TEXT}>
+            <Text {...METADATA_TEXT} style={styles.date}>
               {showsMessageCount ? ` · ${date} · ${messageCount}` : ` · ${date}`}
             </Text>
           </>
@@ -80,4 +80,5 @@ const styles = StyleSheet.create({
   summary: { gap: 6 },
   metadata: { flexDirection: 'row', alignItems: 'center' },
   model: { flexShrink: 1, marginStart: 8 },
+  date: { flexShrink: 0 },
 });

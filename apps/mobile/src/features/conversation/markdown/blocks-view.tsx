@@ -100,6 +100,6 @@ const useStyles = makeStyles(colors => ({
   list: { gap: 4 },
   item: { flexDirection: 'row', gap: 8 },
   reversed: { flexDirection: 'row-reverse' },
-  marker: { fontVariant: ['tabular-nums'] },
+  marker: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   box: { paddingTop: 2 },
 }));

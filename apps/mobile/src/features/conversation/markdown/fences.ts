@@ -16,6 +16,7 @@ const FENCE_LINE = /^([ \t]*(?:(?:[-*+]|\d{1,9}[.)]) )?)(`{3,}|~{3,})(.*)/gm;
 
 /** Joined together, the segments' sources are the text. An unclosed block runs to its end. */
 export function splitAtFences(text: string): Segment[] {
+  if (text && !text.includes('```') && !text.includes('~~~')) return [{ source: text }];
   const segments: Segment[] = [];
   let position = 0;
   let opening: Fence | null = null;

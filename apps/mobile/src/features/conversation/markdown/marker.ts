@@ -1,4 +1,4 @@
-import { findMarks, type Query } from '@aforesaid/text';
+import { findMarks, type Query, type Range } from '@aforesaid/text';
 import type { CodeBlock, CodeExcerpt, TextBlock } from './blocks';
 import { isRightToLeft } from './direction';
 import { overlay, textOf, type Span } from './spans';
@@ -16,7 +16,8 @@ export class Marker {
   }
 
   mark(spans: Span[]): Span[] {
-    const ranges = findMarks(textOf(spans), this.query);
+    const text = textOf(spans);
+    const ranges = mergeAdjacentRanges(text, findMarks(text, this.query));
     const marked = overlay(
       spans,
       ranges.map(([start, end], mark) => ({ start, end, look: { mark } }))
@@ -46,4 +47,15 @@ export class Marker {
   reveals(address: string): boolean {
     return this.revealsAddresses && findMarks(address, this.query).length > 0;
   }
+}
+
+/** Query words separated by a single space count as one match. */
+function mergeAdjacentRanges(text: string, ranges: Range[]): Range[] {
+  const merged: Range[] = [];
+  for (const [start, end] of ranges) {
+    const previous = merged.at(-1);
+    if (previous && text.slice(previous[1], start) === ' ') previous[1] = end;
+    else merged.push([start, end]);
+  }
+  return merged;
 }

@@ -1,7 +1,7 @@
 import { findMarks, type Query, type Term } from '@aforesaid/text';
-import { inTurn } from '../in-turn';
 import { readPiece, sourceOf } from '../messages/read-piece';
 import type { PieceRow } from '../messages/rows';
+import { runWhenScrollIdle } from '../scroll-idle';
 
 export interface Match {
   ordinal: number;
@@ -31,7 +31,7 @@ export async function findMatchingRows(
 ): Promise<MatchingRow[]> {
   const rows: MatchingRow[] = [];
   for (const row of pieces) {
-    const count = await inTurn(() => countMatches(row, query), signal);
+    const count = await runWhenScrollIdle(() => countMatches(row, query), signal);
     if (count > 0)
       rows.push({ ordinal: row.message.ordinal, rowKey: row.key, count, before: totalOf(rows) });
   }

@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
   bar: { maxWidth: '100%', gap: 0, paddingEnd: 2 },
   words: { flexShrink: 1, maxWidth: 240 },
   count: {
+    flexShrink: 0,
     minWidth: 36,
     marginStart: 12,
     marginEnd: 4,

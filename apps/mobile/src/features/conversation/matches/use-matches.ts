@@ -18,8 +18,6 @@ interface MatchOptions {
   query: Query;
   /** The ordinal of the message to open at. */
   at: number | undefined;
-  /** Counting reads the whole conversation, so it waits until the first rows are on screen. */
-  canCount: boolean;
 }
 
 export interface Matches {
@@ -30,7 +28,7 @@ export interface Matches {
   step(direction: 1 | -1): void;
 }
 
-export function useMatches({ conversation, messages, query, at, canCount }: MatchOptions): Matches {
+export function useMatches({ conversation, messages, query, at }: MatchOptions): Matches {
   const initialMatch = useMemo(() => {
     const message = messages.find(({ ordinal }) => ordinal === at);
     return findInitialMatch(message?.pieces ?? [], query);
@@ -44,7 +42,7 @@ export function useMatches({ conversation, messages, query, at, canCount }: Matc
         query,
         signal
       ),
-    enabled: canCount && query.required.length > 0,
+    enabled: query.required.length > 0,
     staleTime: Infinity,
     gcTime: 0,
   });

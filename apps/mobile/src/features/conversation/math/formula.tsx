@@ -7,39 +7,38 @@ import { inTurn } from '../in-turn';
 import { SideScroll } from '../markdown/side-scroll';
 import type { Span } from '../markdown/spans';
 import { CurrentMarkContext, MatchAnchor } from '../matches/match-anchor';
-import { splitFormula } from './split-formula';
-import type { Drawing } from './typeset';
+import type { Drawing, Segment } from './typeset';
 
 /** At this size TeX's small letters are about as tall as those of the text round them. */
 const EM = 17;
 /** A larger descent would overlap the next line. */
 const MAX_DESCENT_EM = 0.4;
-/** The width of a list item on a 320-point screen. */
-const MAX_UNBROKEN_EM = 13;
 
 interface FormulaProps {
   span: Span;
 }
 
-/** A formula that could overflow a narrow screen is rendered in segments, so that it wraps. */
 export function InlineFormula({ span }: FormulaProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const widthEm = (useDrawing(span)?.width ?? 0) * fontScale;
-  const segments = widthEm > MAX_UNBROKEN_EM ? splitFormula(span.text) : [span.text];
+  const em = EM * useWindowDimensions().fontScale;
+  const segments = useSegments(span, true);
+  if (!segments) return <Source span={span} />;
   return (
     <>
-      {segments.map((text, index) => (
-        <InlineSegment key={index} span={{ ...span, text }} em={EM * fontScale} />
+      {segments.map(({ tex, drawing }, index) => (
+        <InlineSegment key={index} span={{ ...span, text: tex }} drawing={drawing} em={em} />
       ))}
     </>
   );
 }
 
+interface InlineSegmentProps extends FormulaProps {
+  drawing: Drawing;
+  em: number;
+}
+
 /** An inline view's bottom edge is on the baseline, so the descenders overflow the view. */
-function InlineSegment({ span, em }: FormulaProps & { em: number }): ReactElement {
+function InlineSegment({ span, drawing, em }: InlineSegmentProps): ReactElement {
   const styles = useStyles();
-  const drawing = useDrawing(span);
-  if (!drawing) return <Source span={span} />;
   const height = drawing.height * em;
   const descent = Math.min(drawing.depth, MAX_DESCENT_EM) * em;
   return (
@@ -57,7 +56,7 @@ function InlineSegment({ span, em }: FormulaProps & { em: number }): ReactElemen
 export function DisplayFormula({ span }: FormulaProps): ReactElement {
   const styles = useStyles();
   const em = EM * useWindowDimensions().fontScale;
-  const drawing = useDrawing(span);
+  const drawing = useSegments(span, false)?.[0]?.drawing;
   const isCurrent = useContext(CurrentMarkContext) === span.mark;
   return (
     <View>
@@ -77,12 +76,12 @@ export function DisplayFormula({ span }: FormulaProps): ReactElement {
   );
 }
 
-function useDrawing({ text, math }: Span): Drawing | null | undefined {
+function useSegments({ text, math }: Span, canWrap: boolean): Segment[] | null | undefined {
   return useQuery({
-    queryKey: ['formula', math, text],
+    queryKey: ['formula', math, canWrap, text],
     async queryFn({ signal }) {
-      const { typeset } = await import('./typeset');
-      return inTurn(() => typeset(text, { display: math === 'display' }), signal);
+      const { typesetSegments } = await import('./typeset');
+      return inTurn(() => typesetSegments(text, { display: math === 'display', canWrap }), signal);
     },
     staleTime: Infinity,
   }).data;

@@ -11,6 +11,7 @@ import 'mathjax-full/js/input/tex/textmacros/TextMacrosConfiguration.js';
 import { mathjax } from 'mathjax-full/js/mathjax.js';
 import { SVG } from 'mathjax-full/js/output/svg.js';
 import { toPlainShapes } from './plain-shapes';
+import { splitFormula } from './split-formula';
 
 /** Sizes are in ems. */
 export interface Drawing {
@@ -21,11 +22,18 @@ export interface Drawing {
   depth: number;
 }
 
+export interface Segment {
+  tex: string;
+  drawing: Drawing;
+}
+
 const UNITS_PER_EM = 1000;
 /** Room for the strokes that reach past a formula's own box. */
 const MARGIN = 50;
 const MAX_CHARACTERS = 2000;
 const MAX_EMS = 80;
+/** About the line width of a 320-point screen with large system text. */
+const MAX_UNBROKEN_EMS = 10;
 // The first would change later formulas; with the second, a few digits ask for millions of columns.
 const UNSAFE = /\\DeclareMathOperator|align(ed)?at\*?\}(?!\s*(\[\w\])?\s*\{\d\})/;
 
@@ -39,6 +47,22 @@ const page = mathjax.document('', {
   }),
   OutputJax: new SVG({ fontCache: 'none' }),
 });
+
+/** With `canWrap`, a wide formula becomes several segments between which a line can break. */
+export function typesetSegments(
+  tex: string,
+  { display, canWrap }: { display: boolean; canWrap: boolean }
+): Segment[] | null {
+  const drawing = typeset(tex, { display });
+  if (!drawing) return null;
+  if (!canWrap || drawing.width <= MAX_UNBROKEN_EMS) return [{ tex, drawing }];
+  const segments = splitFormula(tex).map(part => ({
+    tex: part,
+    drawing: typeset(part, { display }),
+  }));
+  const isValid = segments.every((segment): segment is Segment => segment.drawing !== null);
+  return isValid ? segments : [{ tex, drawing }];
+}
 
 /** Null for TeX that is faulty, or too large to draw. */
 export function typeset(tex: string, options: { display: boolean }): Drawing | null {

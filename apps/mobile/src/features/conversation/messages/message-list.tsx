@@ -20,7 +20,6 @@ interface MessageListProps {
   query: Query;
   current: Match | null;
   endSpace: number;
-  onReady(): void;
 }
 
 export function MessageList({
@@ -28,7 +27,6 @@ export function MessageList({
   query,
   current,
   endSpace,
-  onReady,
 }: MessageListProps): ReactElement {
   const list = useRef<LegendListRef>(null);
   const follower = useFollowMatch(list);
@@ -37,7 +35,7 @@ export function MessageList({
   // The current match's row is drawn even off screen, so that the match can be measured.
   const alwaysRender = useMemo(() => ({ keys: current ? [current.rowKey] : [] }), [current]);
 
-  // The initial scroll starts at mount, before the list reports any scroll event.
+  // Defers code colouring and match counting until the first rows are on screen.
   useEffect(recordScroll, []);
   useEffect(() => follower.release, [follower, current]);
 
@@ -90,10 +88,7 @@ export function MessageList({
           ? { index: initialIndex, viewOffset: INITIAL_VIEW_OFFSET, viewPosition: 0 }
           : undefined
       }
-      onReady={() => {
-        follower.start();
-        onReady();
-      }}
+      onReady={follower.start}
       onItemSizeChanged={follower.realign}
       onScroll={recordScroll}
       onUserScroll={follower.release}

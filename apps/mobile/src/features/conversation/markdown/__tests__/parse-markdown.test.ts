@@ -141,6 +141,10 @@ describe('matches', () => {
     ]);
   });
 
+  test('are merged when query words are adjacent', () => {
+    expect(read('red fox, fox', 'red fox')).toEqual(['‹mark0|red fox›, ‹mark1|fox›']);
+  });
+
   test('cross inline markup', () => {
     expect(read('a **red** `fox` ran', '"red fox"')).toEqual([
       'a ‹bold mark0|red›‹mark0| ›‹code mark0|fox› ran',

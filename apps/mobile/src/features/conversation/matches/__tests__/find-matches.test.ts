@@ -20,7 +20,7 @@ test('the initial match is where most of the query is, not at its first common w
   const query = parseQuery('to calibrate');
   const match = findInitialMatch(pieces, query);
   expect(match?.rowKey).toBe(pieces.at(-1)!.key);
-  expect(readPiece(pieces.at(-1)!, query).matches[match!.mark]).toBe('calibrate');
+  expect(readPiece(pieces.at(-1)!, query).matches[match!.mark]).toBe('to calibrate');
 });
 
 test('a message without a match opens at its start', () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { typeset } from '../typeset';
+import { typeset, typesetSegments } from '../typeset';
 
 const draw = (tex: string) => typeset(tex, { display: true });
 const tagsOf = (svg: string) => Array.from(svg.matchAll(/<(\w+)/g), ([, tag]) => tag);
@@ -18,6 +18,14 @@ test.each([
 ])('draws %s, and again', tex => {
   expect(draw(tex)!.width).toBeGreaterThan(1);
   expect(draw(tex)).not.toBeNull();
+});
+
+test.each([
+  ['x_1 + x_2 = 3', true, 1],
+  ['abcdefghij + klmnopqrst = uvw', true, 3],
+  ['abcdefghij + klmnopqrst = uvw', false, 1],
+])('%s with canWrap=%s has %i segments', (tex, canWrap, expectedCount) => {
+  expect(typesetSegments(tex, { display: false, canWrap })).toHaveLength(expectedCount);
 });
 
 test('crops a tall bracket without a nested viewport', () => {
