@@ -39,6 +39,8 @@ describe.each(['superuser', 'plain'] as const)('deleting an account, with a %s o
       await server.nextCode(user.email);
     }
 
+    await server.sql('ANALYZE');
+
     const chats = () => Array.from({ length: 20 }, () => chatAbout(ann.word));
     const upload = () =>
       ann.request('POST', `/imports/${ann.importId}/batches`, {
@@ -73,6 +75,15 @@ describe.each(['superuser', 'plain'] as const)('deleting an account, with a %s o
 
     expect(traces(ann).filter(trace => dump.includes(trace))).toEqual([]);
     expect(traces(bob).filter(trace => !dump.includes(trace))).toEqual([]);
+  });
+
+  it("leaves none of its text in the planner's statistics", async () => {
+    const columns = await server.sql(
+      `SELECT tablename, attname FROM pg_stats
+       WHERE concat(most_common_vals, histogram_bounds, most_common_elems) ~ $1`,
+      [`${ann.word}|${ann.user.email}`]
+    );
+    expect(columns).toEqual([]);
   });
 
   it('ends its tokens, keys and links, even once the address has a new, empty account', async () => {

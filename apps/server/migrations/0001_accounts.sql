@@ -12,12 +12,23 @@ RETURN string_to_array(current_setting('aforesaid.presented', true), ',');
 -- table's owner; during one it lifts that, so that data changes reach every user's rows.
 CREATE PROCEDURE isolate_by_user(target regclass, owner_column name DEFAULT 'user_id')
 LANGUAGE plpgsql AS $$
+DECLARE
+  column_name name;
 BEGIN
   EXECUTE format('ALTER TABLE %s ENABLE ROW LEVEL SECURITY', target);
   -- As a sub-select, the setting is read once per query instead of once per row.
   EXECUTE format(
     'CREATE POLICY own_rows ON %s USING (%I = (SELECT current_subject()))', target, owner_column
   );
+  -- ANALYZE copies sample values into pg_statistic, where user text would outlive its deletion.
+  -- Only boolean, time, numeric and uuid columns keep their statistics.
+  FOR column_name IN
+    SELECT attname FROM pg_attribute JOIN pg_type ON pg_type.oid = atttypid
+    WHERE attrelid = target AND attnum > 0
+      AND typcategory NOT IN ('B', 'D', 'N') AND typname <> 'uuid'
+  LOOP
+    EXECUTE format('ALTER TABLE %s ALTER %I SET STATISTICS 0', target, column_name);
+  END LOOP;
 END
 $$;
 
