@@ -188,6 +188,13 @@ describe('while reading', () => {
     expect(turns).toBeGreaterThan(5);
   });
 
+  it('reports a file that was truncated after it was counted', async () => {
+    const file = entry('chats.json');
+    const [part] = await partsOf('chatgpt', file);
+    file.readText = entry('chats.json', {}, json.slice(0, 100)).readText;
+    await expect(collect(part!.read())).rejects.toThrow("The file couldn't be read to its end");
+  });
+
   it('says so when the file goes away after it was counted', async () => {
     const file = entry('chats.json');
     const [part] = await partsOf('chatgpt', file);

@@ -33,7 +33,7 @@ async function locate({ files }: OpenedExport): Promise<ExportFile[]> {
 
 async function readManifest(file: ExportFile): Promise<ArchiveManifest> {
   const fields = await readObject(file);
-  if (Number(fields.version) > ARCHIVE_VERSION) {
+  if (typeof fields.version === 'number' && fields.version > ARCHIVE_VERSION) {
     throw new ExportRefusal(
       'This archive was made by a newer Aforesaid',
       'Update the app and its server, then restore it.'

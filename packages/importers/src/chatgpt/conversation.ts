@@ -11,6 +11,7 @@ import {
 } from '../core';
 import type { ReadOutcome } from '../export-plan';
 import { namedModel, readMessage } from './message';
+import type { PasteTexts } from './pastes';
 
 /** DeepSeek's export has the same file name and the same tree, with other messages in it. */
 export function isDeepSeekRecord(record: Fields): boolean {
@@ -23,11 +24,15 @@ export function isChatGptRecord(record: Fields): boolean {
   return isFields(record.mapping) && !isDeepSeekRecord(record);
 }
 
-export function readConversation(record: Fields): ReadOutcome | undefined {
-  const { mapping } = record;
-  if (!isFields(mapping)) return undefined;
+/** The messages of the current branch, from the root. */
+export function findBranchMessages(record: Fields): Fields[] {
+  const mapping = asFields(record.mapping);
+  const currentId = asId(record.current_node);
+  const ids = Object.keys(mapping);
+  // Without a current node the order of `ids` breaks ties, so it must not be the file's key order.
+  if (!ids.includes(currentId)) ids.sort();
   const nodes = new Map<string, Fields>();
-  for (const id of Object.keys(mapping)) nodes.set(id, asFields(mapping[id]));
+  for (const id of ids) nodes.set(id, asFields(mapping[id]));
 
   const branch = currentBranch(
     {
@@ -35,14 +40,27 @@ export function readConversation(record: Fields): ReadOutcome | undefined {
       parentOf: node => asId(node.parent),
       timeOf: node => toMillis(asFields(node.message).create_time),
     },
-    [asId(record.current_node)]
+    [currentId]
   );
+  return branch.map(node => node.message).filter(isFields);
+}
+
+/** `messages` is the result of `findBranchMessages(record)`. */
+export function readConversation(
+  record: Fields,
+  messages: Fields[],
+  pasteTexts: PasteTexts
+): ReadOutcome | undefined {
+  // Real shards can have `{}` in place of a conversation.
+  if (!isFields(record.mapping)) {
+    return Object.keys(record).length === 0 ? { type: 'blank' } : undefined;
+  }
   return finishConversation({
     externalId: asId(record.conversation_id) || asId(record.id),
     title: asText(record.title),
     fallbackModel: namedModel(record.default_model_slug),
     createdAt: toIsoTime(record.create_time),
     updatedAt: toIsoTime(record.update_time),
-    messages: branch.flatMap(node => readMessage(asFields(node.message))),
+    messages: messages.flatMap(message => readMessage(message, pasteTexts)),
   });
 }

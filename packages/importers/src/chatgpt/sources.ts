@@ -2,8 +2,11 @@ import { asFields, asFieldsList, asText, type Fields, type SourceLink } from '..
 
 const MARKDOWN_LINK = /^\(?\[([^\]]*)\]\((https?:\S+?)\)\)?\s*$/;
 
+/** Added to only some copies of a URL, so keeping it would list a page twice. */
+const TRACKING_PARAMETER = /[?&]utm_source=chatgpt\.com(?=#|$)/;
+
 function toLink({ url, title }: Fields): SourceLink {
-  return { url: asText(url), title: asText(title) };
+  return { url: asText(url).replace(TRACKING_PARAMETER, ''), title: asText(title) };
 }
 
 function linksOf(reference: Fields): SourceLink[] {
@@ -16,11 +19,11 @@ function linksOf(reference: Fields): SourceLink[] {
   if (links.length > 0) return links;
   // Slim exports leave some addresses only in the reference's Markdown form.
   const [, title, url] = MARKDOWN_LINK.exec(asText(reference.alt)) ?? [];
-  return url ? [{ url, title }] : [];
+  return url ? [toLink({ url, title })] : [];
 }
 
 /** The pages that an answer cites. Their offsets go unused, because slim exports have none. */
-export function citedSources(metadata: Fields): SourceLink[] {
+export function findCitedSources(metadata: Fields): SourceLink[] {
   return asFieldsList(metadata.content_references)
     .flatMap(linksOf)
     .concat(asFieldsList(metadata.citations).map(citation => toLink(asFields(citation.metadata))));

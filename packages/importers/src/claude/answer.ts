@@ -11,7 +11,7 @@ import {
 } from '../core';
 import { withArtifactsAsCode } from './artifacts';
 import { shownText, thinkingText } from './blocks';
-import { toolCallText, widgetText } from './tool-calls';
+import { formatToolCall, widgetText } from './tool-calls';
 import { toolResultText } from './tool-results';
 
 /** Neighbouring blocks that make one message. */
@@ -29,7 +29,7 @@ function readBlock(block: Fields): [Run['sort'], string] {
   if (block.type === 'tool_result') return ['tool', toolResultText(block)];
   if (block.type !== 'tool_use') return ['text', shownText(block)];
   const widget = widgetText(block);
-  return widget ? ['text', `\n\n${widget}\n\n`] : ['tool', toolCallText(block)];
+  return widget ? ['text', `\n\n${widget}\n\n`] : ['tool', formatToolCall(block)];
 }
 
 function toRuns(blocks: Fields[]): Run[] {
@@ -48,13 +48,19 @@ function toRuns(blocks: Fields[]): Run[] {
   return runs;
 }
 
-/** A citation can cut a sentence into several blocks. Other blocks are paragraphs. */
+/**
+ * A citation can split a sentence into several blocks, which are joined directly. Other blocks are
+ * separated by one blank line.
+ */
 function joinTexts(texts: string[]): string {
   return texts
     .map((text, index) => {
-      const lastCharacter = texts[index - 1]?.slice(-1) ?? ' ';
-      const isContinued = /[\s(“]/.test(lastCharacter) || /^[\s.,;:!?)”。，、]/.test(text);
-      return isContinued ? text : `\n\n${text}`;
+      const previous = texts[index - 1];
+      if (previous === undefined) return text;
+      if (previous.endsWith('\n\n')) return text.replace(/^\n\n/, '');
+      const continuesSentence =
+        /[\s(“]/.test(previous.slice(-1)) || /^[\s.,;:!?)”。，、]/.test(text);
+      return continuesSentence ? text : `\n\n${text}`;
     })
     .join('');
 }

@@ -5,38 +5,41 @@ interface Node {
   message: Fields;
   id: string;
   parent: string;
-  time: number;
+  time: number | undefined;
 }
 
-/** A message with no time stays beside the one before it. */
 function toNodes(messages: Fields[]): Node[] {
-  let time = 0;
-  return messages.map((message, position) => {
-    time = toMillis(message.created_at) ?? time;
-    const id = asId(message.uuid) || `#${position}`;
-    return { message, id, parent: asId(message.parent_message_uuid), time };
-  });
+  return messages.map((message, index) => ({
+    message,
+    id: asId(message.uuid) || `#${index}`,
+    parent: asId(message.parent_message_uuid),
+    time: toMillis(message.created_at),
+  }));
 }
 
-/** Old exports are out of order, and give a prompt and its answer the very same time. */
-function inTimeOrder(nodes: Node[]): Node[] {
-  const seen = new Map<string, number>();
+/**
+ * Old exports are out of order, and give a prompt and its answer the same time. Messages that
+ * share a time alternate, starting with a prompt. If any time is missing, the file's order stays.
+ */
+function sortByTime(nodes: Node[]): Node[] {
+  if (nodes.some(node => node.time === undefined)) return nodes;
+  const countsByTimeAndSender = new Map<string, number>();
   return nodes
     .map(node => {
-      const side = isFromUser(node.message) ? 0 : 1;
-      const key = `${node.time} ${side}`;
-      const turn = seen.get(key) ?? 0;
-      seen.set(key, turn + 1);
-      return { node, place: 2 * turn + side };
+      const senderRank = isFromUser(node.message) ? 0 : 1;
+      const key = `${node.time} ${senderRank}`;
+      const turnIndex = countsByTimeAndSender.get(key) ?? 0;
+      countsByTimeAndSender.set(key, turnIndex + 1);
+      return { node, time: node.time ?? 0, rank: 2 * turnIndex + senderRank };
     })
-    .sort((a, b) => a.node.time - b.node.time || a.place - b.place)
+    .sort((a, b) => a.time - b.time || a.rank - b.rank)
     .map(({ node }) => node);
 }
 
 /** A chat begun before parents were recorded has them only on its later messages. */
 function unlinkedBefore(root: Node | undefined, nodes: Node[], parents: Set<string>): Node[] {
   if (!root || root.parent) return [];
-  const unlinked = inTimeOrder(
+  const unlinked = sortByTime(
     nodes.filter(node => node === root || (!node.parent && !parents.has(node.id)))
   );
   return unlinked.slice(0, unlinked.indexOf(root));
@@ -46,8 +49,7 @@ function unlinkedBefore(root: Node | undefined, nodes: Node[], parents: Set<stri
 export function shownMessages(messages: Fields[], leafId: string): Fields[] {
   const nodes = toNodes(messages);
   const parents = new Set(nodes.map(node => node.parent));
-  if (!nodes.some(node => parents.has(node.id)))
-    return inTimeOrder(nodes).map(node => node.message);
+  if (!nodes.some(node => parents.has(node.id))) return sortByTime(nodes).map(node => node.message);
 
   const branch = currentBranch(
     {

@@ -6,6 +6,7 @@ import {
   fenced,
   firstText,
   hasText,
+  isFields,
   oneLine,
   paragraphs,
   parseJson,
@@ -14,7 +15,9 @@ import {
 } from '../core';
 import { artifactLanguage, fileBody } from './artifacts';
 
-const INPUT_DEPTH = 6;
+const MAX_INPUT_DEPTH = 6;
+/** The result of `present_files` names the same files. `read_me` loads the model's instructions. */
+const TOOLS_WITHOUT_TEXT = new Set(['present_files', 'visualize:read_me']);
 
 /** The model writes a tool's input, and sometimes writes a list as its JSON. */
 function listIn(value: unknown): readonly unknown[] {
@@ -23,10 +26,16 @@ function listIn(value: unknown): readonly unknown[] {
   return Array.isArray(parsed) ? parsed : [value];
 }
 
-function stringsIn(value: unknown, depth = INPUT_DEPTH): string[] {
+/** Objects are walked in sorted key order, so that the file's key order doesn't affect the result. */
+function collectStrings(value: unknown, remainingDepth = MAX_INPUT_DEPTH): string[] {
   if (typeof value === 'string') return [value];
-  if (typeof value !== 'object' || value === null || depth === 0) return [];
-  return Object.values(value).flatMap(each => stringsIn(each, depth - 1));
+  if (remainingDepth === 0) return [];
+  const children = isFields(value)
+    ? Object.keys(value)
+        .sort()
+        .map(key => value[key])
+    : asList(value);
+  return children.flatMap(child => collectStrings(child, remainingDepth - 1));
 }
 
 function draftText(variant: unknown): string {
@@ -35,10 +44,15 @@ function draftText(variant: unknown): string {
   return titled(asText(label), paragraphs([subjectLine, firstText(body, variant)]));
 }
 
-function questionText(entry: unknown): string {
+function formatOption(option: unknown): string {
+  const { label, ...details } = asFields(option);
+  const texts = isFields(option) ? collectStrings([label, details]) : collectStrings(option);
+  return `- ${oneLine(texts.join(': '))}`;
+}
+
+function formatQuestion(entry: unknown): string {
   const { question, options } = asFields(entry);
-  const choices = listIn(options).map(option => `- ${oneLine(stringsIn(option).join(': '))}`);
-  return paragraphs([firstText(question, entry), choices.join('\n')]);
+  return paragraphs([firstText(question, entry), listIn(options).map(formatOption).join('\n')]);
 }
 
 /** What a tool drew as part of the answer itself. Empty for the tools that Claude folds away. */
@@ -48,13 +62,13 @@ export function widgetText(block: Fields): string {
     case 'message_compose':
       return paragraphs(listIn(input.variants).concat([input]).map(draftText));
     case 'ask_user_input':
-      return paragraphs(listIn(input.questions).map(questionText));
+      return paragraphs(listIn(input.questions).map(formatQuestion));
     default:
       return '';
   }
 }
 
-function knownCallText(tool: string, input: Fields): string {
+function formatKnownCall(tool: string, input: Fields): string {
   const fileName = baseName(asText(input.path));
   const extension = /\.(\w+)$/.exec(fileName)?.[1] ?? '';
   switch (tool) {
@@ -70,6 +84,8 @@ function knownCallText(tool: string, input: Fields): string {
       return titled(fileName, fileBody(asText(input.file_text), extension));
     case 'str_replace':
       return titled(`Edited ${fileName}`, fenced(asText(input.new_str), extension));
+    case 'view':
+      return titled(`Viewed ${fileName}`, asText(input.description));
     case 'visualize:show_widget':
       return titled(asText(input.title), fenced(asText(input.widget_code), 'html'));
     case 'bash_tool':
@@ -83,9 +99,14 @@ function knownCallText(tool: string, input: Fields): string {
   }
 }
 
-export function toolCallText(block: Fields): string {
+/** Multi-line input is usually code or data, whose layout Markdown would otherwise collapse. */
+function formatUnknownCall(tool: string, input: unknown): string {
+  const blocks = collectStrings(input).map(text => (text.includes('\n') ? fenced(text) : text));
+  return titled(tool, paragraphs(blocks));
+}
+
+export function formatToolCall(block: Fields): string {
   const tool = asText(block.name);
-  return (
-    knownCallText(tool, asFields(block.input)) || titled(tool, paragraphs(stringsIn(block.input)))
-  );
+  if (TOOLS_WITHOUT_TEXT.has(tool)) return '';
+  return formatKnownCall(tool, asFields(block.input)) || formatUnknownCall(tool, block.input);
 }

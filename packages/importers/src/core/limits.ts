@@ -7,7 +7,7 @@ const TOO_LARGE = 'This export is too large';
 
 const withCommas = (count: number): string => count.toLocaleString('en-US');
 
-function checkUnpacked(bytes: number): void {
+export function checkUnpacked(bytes: number): void {
   if (bytes > LIMITS.importUnpackedBytes) {
     throw new ExportRefusal(
       `${TOO_LARGE}: the limit is ${LIMITS.importUnpackedBytes / GB} GB of unpacked conversation data`

@@ -49,6 +49,11 @@ export function titled(title: string, body: string): string {
   return paragraphs([hasText(title) ? `**${inlineText(title)}**` : '', body]);
 }
 
+/** A block quote. Empty for blank `text`. */
+export function formatQuote(text: string): string {
+  return hasText(text) ? `> ${text.trim().replaceAll('\n', '\n> ')}` : '';
+}
+
 export function isWebAddress(url: string): boolean {
   return /^https?:\/\/\S/i.test(url);
 }

@@ -5,6 +5,8 @@ import { readStart } from './files';
 import type { OpenedExport } from './importer';
 import { paced, type Pace } from './pace';
 
+/** Bounds the time and memory that an adapter spends between two calls of `pace`. */
+const MAX_CHUNK_LENGTH = 256 * 1024;
 const ZIP_SIGNATURES = ['PK\x03\x04', 'PK\x05\x06'];
 const MAC_METADATA = /(^|\/)(__MACOSX\/|\._)/;
 const UNREADABLE =
@@ -17,14 +19,16 @@ function asDamage(cause: unknown, advice: string): Error {
     : new DamagedExport(advice, { cause });
 }
 
-/** The limits are checked against the sizes that a zip claims, so an entry is held to its claim. */
-async function* readWithinSize(file: ExportFile): AsyncGenerator<string> {
-  let length = 0;
+/** The limits are checked against the sizes that a zip declares, so an entry may not exceed its own. */
+async function* readBoundedChunks(file: ExportFile): AsyncGenerator<string> {
+  let totalLength = 0;
   try {
-    for await (const piece of file.readText()) {
-      length += piece.length;
-      if (length > file.size) throw new DamagedExport(DAMAGED);
-      yield piece;
+    for await (const chunk of file.readText()) {
+      totalLength += chunk.length;
+      if (totalLength > file.size) throw new DamagedExport(DAMAGED);
+      for (let start = 0; start < chunk.length; start += MAX_CHUNK_LENGTH) {
+        yield chunk.slice(start, start + MAX_CHUNK_LENGTH);
+      }
     }
   } catch (cause) {
     throw asDamage(cause, UNREADABLE);
@@ -46,7 +50,7 @@ function guarded(file: ExportFile, pace: Pace): ExportFile {
     path: file.path.replaceAll('\\', '/'),
     size: file.size,
     storedSize: file.storedSize,
-    readText: () => paced(readWithinSize(file), pace),
+    readText: () => paced(readBoundedChunks(file), pace),
     listZip: () => (entries ??= listEntries(file, pace)),
   };
 }

@@ -7,7 +7,7 @@ import { checkCount } from './limits';
 
 const SAMPLE_TITLE_COUNT = 3;
 /** Bounds the index's memory for the files that may exceed one import: a team's, or a local one. */
-const MAX_INDEXED_RECORDS = 500_000;
+const MAX_INDEXED_RECORDS = 200_000;
 
 export const NO_OWNER = '';
 

@@ -1,5 +1,7 @@
 const ISO_TIME =
   /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?)?$/i;
+const UTC_TIME_WITH_FRACTION = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3,}Z$/;
+const MILLISECONDS_END = '2000-01-01T00:00:00.000'.length;
 const EPOCH_NUMBER = /^\d{9,19}(\.\d+)?$/;
 
 /** As seconds this is the year 5138; as milliseconds, 1973. */
@@ -13,8 +15,10 @@ function fromEpoch(epoch: number): number {
   return Math.round(millis);
 }
 
-/** Engines agree only on the one exact form, and read a time with no zone as the device's. */
-function fromText(text: string): number {
+/** Engines agree only on one exact form, and read a time without a zone as the device's. */
+function parseTimeText(text: string): number {
+  // Nearly every exported time takes this branch, which is several times as fast as the last.
+  if (UTC_TIME_WITH_FRACTION.test(text)) return Date.parse(`${text.slice(0, MILLISECONDS_END)}Z`);
   if (EPOCH_NUMBER.test(text)) return fromEpoch(Number(text));
   const match = ISO_TIME.exec(text);
   if (!match) return NaN;
@@ -26,7 +30,7 @@ function fromText(text: string): number {
 /** Reads ISO 8601 (UTC unless it says otherwise) and epoch seconds down to nanoseconds. */
 export function toMillis(value: unknown): number | undefined {
   if (typeof value !== 'number' && typeof value !== 'string') return undefined;
-  const millis = typeof value === 'number' ? fromEpoch(value) : fromText(value.trim());
+  const millis = typeof value === 'number' ? fromEpoch(value) : parseTimeText(value.trim());
   return millis > 0 && millis < LAST_MILLISECONDS ? millis : undefined;
 }
 

@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { chatgptRecord, chatgptTree } from '../../__tests__/support/read';
-import { readConversation } from '../conversation';
+import { findBranchMessages, readConversation } from '../conversation';
 import { assistant, marker, multimodal, system, text, tool, user } from './support/messages';
 
-const read = (record: object) => readConversation({ id: 'c', ...record }).conversation;
+const read = (record: object) =>
+  readConversation({ id: 'c', ...record }, findBranchMessages(record), new Map()).conversation;
 const contents = (record: object) => read(record).messages.map(message => message.content);
 
 /** What follows an opening prompt, as `[role or kind, content]`. */
@@ -217,6 +218,29 @@ describe('messages', () => {
     const list = [...'abcd'].map(name => `- [${name}](https://${name}.example)`).join('\n');
     expect(shown(assistant(`It is so. ${marker('cite', 'turn0search1')}`, { metadata }))).toEqual([
       ['assistant', `It is so.\n\n**Sources**\n\n${list}`],
+    ]);
+  });
+
+  it('lists a page once, with or without the tracking parameter', () => {
+    const urls = ['https://a.example/x?utm_source=chatgpt.com', 'https://a.example/x'];
+    const metadata = { content_references: urls.map(url => ({ url, title: 'A' })) };
+    expect(shown(assistant('So.', { metadata }))).toEqual([
+      ['assistant', 'So.\n\n**Sources**\n\n- [A](https://a.example/x)'],
+    ]);
+  });
+
+  it('quotes the passage that a prompt replies to', () => {
+    const metadata = { targeted_reply: 'Fire it slowly.' };
+    expect(shown(user('Why?', { metadata }))).toEqual([['user', '> Fire it slowly.\n\nWhy?']]);
+  });
+
+  it("appends the user's edit of a document, and no unedited copy", () => {
+    const writing_blocks = {
+      1: { content: 'Dear Joanna', edited: true },
+      2: { content: 'Bye', edited: false },
+    };
+    expect(shown(assistant('Dear Jo. Bye', { metadata: { writing_blocks } }))).toEqual([
+      ['assistant', 'Dear Jo. Bye\n\n**Edited version**\n\nDear Joanna'],
     ]);
   });
 

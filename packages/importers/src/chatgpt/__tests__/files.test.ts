@@ -3,6 +3,7 @@ import {
   chatgptRecord,
   conversationsOf,
   looseFile,
+  outcomesOf,
   partsOf,
   refusalOf,
   zipFile,
@@ -88,11 +89,23 @@ it('puts research reports back in their chat, and warns of a missing one', async
   expect((await partsOf('chatgpt', zip))[0]!.warning).toContain('research reports are missing');
 });
 
-it("tells DeepSeek's export, and the parts of its own that hold no chats, from the real thing", async () => {
+it('counts an empty object in a shard as blank', async () => {
+  const outcomes = await outcomesOf('chatgpt', looseFile('conversations.json', [{}, record('a')]));
+  expect(outcomes.map(outcome => outcome.type)).toEqual(['blank', 'conversation']);
+});
+
+it('identifies a DeepSeek export, which has the same file name and tree', async () => {
   const mapping = { root: { message: null }, 1: { parent: 'root', message: { fragments: [] } } };
-  const deepSeek = await zipFile('export.zip', { 'conversations.json': [{ id: 'a', mapping }] });
-  expect((await refusalOf('chatgpt', deepSeek)).advice).toContain('DeepSeek');
-  expect((await refusalOf('chatgpt', looseFile('chat.html', '<html>'))).advice).toContain(
-    'Pick the .zip'
-  );
+  const zip = await zipFile('export.zip', { 'conversations.json': [{ id: 'a', mapping }] });
+  expect((await refusalOf('chatgpt', zip)).advice).toContain('DeepSeek');
+});
+
+it("asks for the zip when given the export's chat.html", async () => {
+  const { advice } = await refusalOf('chatgpt', looseFile('chat.html', '<html>'));
+  expect(advice).toContain('Pick the .zip that it came in');
+});
+
+it('asks for the zip of conversations when given the zip of uploads', async () => {
+  const { advice } = await refusalOf('chatgpt', await zipFile('files.zip', { 'file_1.dat': 'a' }));
+  expect(advice).toContain('Pick the .zip that has the conversations');
 });

@@ -11,6 +11,8 @@ describe('markers', () => {
     [`By ${marker('entity', '["people","Lucie Rie",0]')}.`, 'By Lucie Rie.'],
     [`By ${marker('entity', '["people","Lucie Rie",oops')}.`, 'By Lucie Rie.'],
     [marker('product_entity', '["turn0product1","Wheel X"]'), 'Wheel X'],
+    [marker('product', '["turn0product1","Wheel X",{"render_as":"hero"}]'), 'Wheel X'],
+    [`A${marker('entity_metadata', '["turn0business0","one-line","Clay Ltd"]')}`, 'A'],
     [marker('url', 'Docs', 'https://a.example'), '[Docs](https://a.example)'],
     [marker('url', 'Docs', 'turn0search2'), 'Docs'],
     [marker('video', 'Throwing a bowl', 'turn0search8'), 'Throwing a bowl'],
@@ -33,6 +35,35 @@ describe('markers', () => {
     ];
     const widget = JSON.stringify({ checklist: { list_id: 'x', mode: 'two_up', items } });
     expect(cleanAnswer(marker('genui', widget))).toBe('- Clay · two "bags"\n- sponge');
+  });
+});
+
+describe('widgets', () => {
+  const formatGenui = (widget: object) => cleanAnswer(marker('genui', JSON.stringify(widget)));
+  const chart = {
+    chartType: 'bar',
+    meta: { title: 'Firing', description: 'Peak heat.' },
+    xKey: 'cone',
+    series: [{ dataKey: 'celsius', label: '°C' }],
+    data: [{ cone: 'Cone 6', celsius: 1222 }],
+  };
+
+  it('converts a formula to display maths', () => {
+    expect(formatGenui({ math_block_widget_v2: { content: 'x^2' } })).toBe('\\[\nx^2\n\\]');
+  });
+
+  it("converts an app's source to a code block", () => {
+    const app_block = { title: 'Timer', language: 'html', content: '<p>\n  Go\n</p>' };
+    expect(formatGenui({ app_block })).toBe('**Timer**\n\n```html\n<p>\n  Go\n</p>\n```');
+  });
+
+  it.each([
+    ['marker', marker('genui', JSON.stringify({ charts_widget_v2: chart }))],
+    ['tag', `<Chart content={${JSON.stringify(chart)}}/>`],
+  ])('converts a chart %s to a table of its data', (_, text) => {
+    expect(cleanAnswer(text)).toBe(
+      '**Firing**\n\nPeak heat.\n\n| cone | °C |\n| --- | --- |\n| Cone 6 | 1222 |'
+    );
   });
 });
 
@@ -137,6 +168,33 @@ describe('layout tags', () => {
   });
 
   it.each([
+    ['<Title value="Plan" size="xl"/><Text>One</Text><Text>Two</Text>', '**Plan**\n\nOne\n\nTwo'],
+    [
+      '<Text><Text inline value="Use"/> <Highlight value="ash"/>, <Italic>dry</Italic>.</Text>',
+      'Use **ash**, *dry*.',
+    ],
+    ['<List marker="disc"><List.Item><Bold>Clay</Bold></List.Item></List>', '- **Clay**'],
+    [
+      '<Table columnSizing="equal"><Table.Row header><Table.Cell>Cone</Table.Cell></Table.Row></Table>',
+      '| Cone |\n| --- |',
+    ],
+    ['<Title value="A"/><Blockquote><Text>Quoted</Text></Blockquote>', '**A**\n\n> Quoted'],
+    ['<Title value="A"/><RadioGroup options={[{"label":"Gas","value":"g"}]}/>', '**A**\n\n- Gas'],
+    [
+      '{@body const [a,setA] = DIL.useState("g")}\n<box><radio value="g">Gas</radio></box>',
+      '- Gas',
+    ],
+    ['Let <math value="n"/> be odd.', 'Let \\(n\\) be odd.'],
+    ['<Math block value="a \\div b"/>', '\\[\na \\div b\n\\]'],
+    ['<math block value="2\\\\pi"/>', '\\[\n2\\pi\n\\]'],
+  ])('converts %j to Markdown', (text, expected) => expect(cleanAnswer(text)).toBe(expected));
+
+  it('keeps the HTML inside a document', () => {
+    const html = '<title>Shop</title>\n<table><tr><td><button>Buy</button></td></tr></table>';
+    expect(cleanAnswer(`<WritingBlock id="1">${html}</WritingBlock>`)).toBe(html);
+  });
+
+  it.each([
     'Put your <text> here, in a <row>.',
     'Use `<box gap={3}>` and ``</box>``.',
     '1. ```svg\n   <text x="1">a</text>\n   ```',
@@ -144,5 +202,8 @@ describe('layout tags', () => {
     'Write <Link to="/about">About</Link> in your router.',
     'A sheet has <row r="1"><c><v>5</v></c></row> in it.',
     '<svg><text x="1" y="2">Label</text></svg>',
+    '<Box gap={2}>\n  <Text size="sm">Hello</Text>\n  <Divider/>\n</Box>',
+    '<layout>\n  <row align="left"><icon name="a"/></row>\n</layout>',
+    'A link needs <box size="1 1 1"/> as its geometry.',
   ])('leaves %j alone', text => expect(cleanAnswer(text)).toBe(text));
 });

@@ -1,18 +1,17 @@
 import { paragraphs } from '../../core';
-import { elementText, INLINE_ELEMENTS } from './layout-elements';
-import { layoutTokens, type Tag, type Token } from './layout-tokens';
+import { formatElement, isInlineElement } from './layout-elements';
+import { isTag, tokenizeLayout, type Tag, type Token } from './layout-tokens';
+import {
+  hasLayoutSignature,
+  isComponentTag,
+  isSignatureTag,
+  mayHaveSignature,
+} from './layout-vocabulary';
 import { readableList } from './widget-data';
 
-/** Not HTML's names, so one of them shows that an answer is written as a layout. */
-const OWN_NAMES =
-  'WritingBlock|CodeBlock|AsyncImage|Entity|Link|(?:File|Memory)?Cite|' +
-  'box|row|grid|text|icon|badge|divider|table-row|list-item';
-const OWN_TAG = new RegExp(`<(?:${OWN_NAMES})[\\s/>]`);
-const OWN_NAME = new RegExp(`^(?:${OWN_NAMES})$`);
-const SHARED_NAME = /^(?:table|title|caption|list|card|col|button|carousel)$/;
 const MAX_DEPTH = 40;
 
-/** An element that is being read, or the whole answer. */
+/** Collects the Markdown of one open element, or of the whole answer if `tag` is undefined. */
 class Frame {
   private readonly blocks: string[] = [];
   private paragraph: string[] = [];
@@ -20,7 +19,7 @@ class Frame {
 
   constructor(
     readonly tag: Tag | undefined,
-    /** Children are indented, which Markdown would take for code. */
+    /** The children's indentation, which is removed because Markdown would read it as code. */
     readonly indent: number
   ) {}
 
@@ -29,11 +28,10 @@ class Frame {
   }
 
   addElement(tag: Tag, blocks: string[]): void {
-    const text = elementText(tag, blocks);
-    const isBlock = this.isAtLineStart || text.includes('\n');
-    if (isBlock && !INLINE_ELEMENTS.has(tag.name)) this.addBlock(text);
-    else if (tag.name.endsWith('Cite'))
-      this.addInline(this.paragraph.pop()?.replace(/ $/, '') ?? '');
+    const text = formatElement(tag, blocks);
+    if (tag.name.endsWith('Cite') && text === '') this.removeTrailingSpace();
+    else if (isInlineElement(tag)) this.addInline(text);
+    else if (this.isAtLineStart || text.includes('\n')) this.addBlock(text);
     else this.addInline(text);
   }
 
@@ -43,8 +41,12 @@ class Frame {
     this.isAtLineStart = true;
   }
 
-  end(): string[] {
+  getBlocks(): string[] {
     return this.blocks.concat(this.paragraph.join(''));
+  }
+
+  private removeTrailingSpace(): void {
+    this.addInline(this.paragraph.pop()?.replace(/ $/, '') ?? '');
   }
 
   private addInline(text: string): void {
@@ -55,59 +57,75 @@ class Frame {
   }
 }
 
-const isTag = (token: Token): token is Tag => 'name' in token;
-
-/** Tells elements from words in angle brackets, as in "put <text> here" or `List<String>`. */
-function elementTest(tokens: Token[]): (tag: Tag) => boolean {
-  const closed = new Set(tokens.flatMap(token => (token.type === 'close' ? token.name : [])));
-  return tag => tag.type !== 'open' || closed.has(tag.name) || tag.source.includes('=');
+/** Excludes words in angle brackets, as in "put <text> here" or `List<String>`. */
+function findElementTags(tokens: Token[]): Tag[] {
+  const tags = tokens.filter(isTag);
+  const closedNames = new Set(tags.filter(tag => tag.type === 'close').map(tag => tag.name));
+  return tags.filter(
+    tag =>
+      tag.type !== 'open' ||
+      closedNames.has(tag.name) ||
+      // A stopped answer leaves its components unclosed.
+      (tag.source.includes('=') && isComponentTag(tag))
+  );
 }
 
-function indentInside(tag: Tag, textAfter: string, parent: Frame): number {
+/** Whether `tag` is markup. A WritingBlock holds a document, whose own tags are text. */
+function isMarkup(tag: Tag, parentTag: Tag | undefined): boolean {
+  if (!parentTag) return isComponentTag(tag);
+  return parentTag.name !== 'WritingBlock' || isSignatureTag(tag);
+}
+
+function getChildIndent(tag: Tag, followingText: string, parent: Frame): number {
   if (tag.name.endsWith('Block')) return parent.indent;
-  return /^[\r\n]+( *)/.exec(textAfter)?.[1]?.length ?? parent.indent;
+  return /^[\r\n]+( *)/.exec(followingText)?.[1]?.length ?? parent.indent;
 }
 
-function render(tokens: Token[], isElement: (tag: Tag) => boolean): string {
+/** Templates aren't evaluated: the strings in a loop's data or in a constant are listed. */
+function formatTemplate(source: string): string {
+  const declaresData = /^\{(#each|@)/.test(source) && !source.includes('useState(');
+  return declaresData ? readableList(source) : '';
+}
+
+function renderLayout(tokens: Token[], elementTags: Set<Token>): string {
   const parents: Frame[] = [];
   let frame = new Frame(undefined, 0);
 
-  const closeDownTo = (depth: number): void => {
-    for (const parent of parents.splice(depth).reverse()) {
-      if (frame.tag) parent.addElement(frame.tag, frame.end());
+  const closeFrames = (remainingDepth: number): void => {
+    for (const parent of parents.splice(remainingDepth).reverse()) {
+      if (frame.tag) parent.addElement(frame.tag, frame.getBlocks());
       frame = parent;
     }
-  };
-  const isLayout = (tag: Tag): boolean => {
-    const isInLayout = frame.tag !== undefined && frame.tag.name !== 'WritingBlock';
-    return isElement(tag) && (isInLayout || OWN_NAME.test(tag.name) || SHARED_NAME.test(tag.name));
   };
 
   tokens.forEach((token, index) => {
     if (token.type === 'template') {
-      // Loops aren't run: the strings that they would have shown are listed.
-      if (/^\{(#each|@)/.test(token.source)) frame.addBlock(readableList(token.source));
-    } else if (!isTag(token) || !isLayout(token)) {
+      const list = formatTemplate(token.source);
+      if (list) frame.addBlock(list);
+    } else if (token.type === 'close') {
+      const depth = [...parents, frame].findLastIndex(open => open.tag?.name === token.name);
+      if (depth > 0) closeFrames(depth - 1);
+      else if (!isMarkup(token, frame.tag)) frame.addText(token.source);
+    } else if (!isTag(token) || !elementTags.has(token) || !isMarkup(token, frame.tag)) {
       frame.addText(token.source);
     } else if (token.type === 'empty') {
       frame.addElement(token, []);
-    } else if (token.type === 'close') {
-      const depth = [...parents, frame].findLastIndex(open => open.tag?.name === token.name);
-      if (depth > 0) closeDownTo(depth - 1);
     } else if (parents.length < MAX_DEPTH) {
       parents.push(frame);
-      frame = new Frame(token, indentInside(token, tokens[index + 1]?.source ?? '', frame));
+      frame = new Frame(token, getChildIndent(token, tokens[index + 1]?.source ?? '', frame));
     }
   });
-  closeDownTo(0);
-  return paragraphs(frame.end());
+  closeFrames(0);
+  return paragraphs(frame.getBlocks());
 }
 
-/** Since October 2026, answers can be written as cards and rows. This keeps what they said. */
+/**
+ * Converts the JSX-like components of answers from 2026 on to Markdown. An answer without a tag
+ * that identifies that markup is returned unchanged, whatever other tags it has.
+ */
 export function flattenLayout(text: string): string {
-  if (!text.includes('<') || !OWN_TAG.test(text)) return text;
-  const tokens = layoutTokens(text);
-  const isElement = elementTest(tokens);
-  const isLayout = tokens.filter(isTag).some(tag => OWN_NAME.test(tag.name) && isElement(tag));
-  return isLayout ? render(tokens, isElement) : text;
+  if (!mayHaveSignature(text)) return text;
+  const tokens = tokenizeLayout(text);
+  const elementTags = findElementTags(tokens);
+  return hasLayoutSignature(elementTags) ? renderLayout(tokens, new Set(elementTags)) : text;
 }

@@ -1,5 +1,6 @@
 import { isWebAddress, link } from '../../core';
-import { isReferenceId, readableList, stringsIn } from './widget-data';
+import { isReferenceId, stringsIn } from './widget-data';
+import { formatWidget } from './widgets';
 
 const SEPARATOR = '\ue202';
 /** Stands where something was removed, until the space before it has been seen to. */
@@ -14,17 +15,20 @@ const BRACKETED = /【(?:[^【】†\n]{0,40}†[^【】\n]*|\{"\w+": ?"[^【】
 const UNRESOLVED_CITATION =
   /(?:&#8203;)?(?:``【oaicite:\d+】``|::?contentReference\[oaicite:\d+\]\{index=\d+\})(?:&#8203;)?/g;
 
-function fieldText(field: string): string {
-  if (/^[[{]/.test(field)) return readableList(field);
+/** `entity_metadata` repeats the name of the `entity` marker before it. */
+const KIND_WITHOUT_TEXT = /^(?:i|image_group|entity_metadata)$|cite$/;
+
+function formatField(field: string): string {
+  if (/^[[{]/.test(field)) return formatWidget(field);
   return isReferenceId(field) ? '' : field;
 }
 
-function markerText(kind: string, fields: string[]): string {
+function formatMarker(kind: string, fields: string[]): string {
   const [first = '', second = ''] = fields;
-  if (kind === 'i' || kind === 'image_group' || kind.endsWith('cite')) return '';
-  if (kind.endsWith('entity')) return stringsIn(first)[1] ?? '';
+  if (KIND_WITHOUT_TEXT.test(kind)) return '';
+  if (kind.endsWith('entity') || kind === 'product') return stringsIn(first)[1] ?? '';
   if (kind === 'url' && isWebAddress(second)) return link({ title: first, url: second });
-  return fields.map(fieldText).filter(Boolean).join(' ');
+  return fields.map(formatField).filter(Boolean).join(' ');
 }
 
 /** Replaces the private-use markers of citations and widgets with the words that they showed. */
@@ -34,7 +38,7 @@ export function resolveMarkers(text: string): string {
     .replace(
       MARKER,
       (_, kind: string, fields?: string) =>
-        markerText(kind, fields?.split(SEPARATOR).slice(1) ?? []) || GAP
+        formatMarker(kind, fields?.split(SEPARATOR).slice(1) ?? []) || GAP
     )
     .replace(SIGNS, (signs, at: number, whole: string) => {
       const endsPhrase = /^[\s.,;:!?)]?$/.test(whole.charAt(at + signs.length));

@@ -92,9 +92,26 @@ describe('tools', () => {
       { title: 'Curve', widget_code: '<svg/>' },
       '**Curve**\n\n```html\n<svg/>\n```',
     ],
+    ['view', { path: '/in/kiln.py', description: 'Read it' }, '**Viewed kiln.py**\n\nRead it'],
     ['conversation_search', { query: 'kilns' }, '**conversation_search**\n\nkilns'],
   ])('keeps what %s was given, without its receipt', (name, input, content) => {
     expect(shown(use(name, input), result(name, text('OK')))).toEqual([['tool', content]]);
+  });
+
+  it('names each presented file once', () => {
+    const file_path = '/out/plan.docx';
+    expect(
+      shown(
+        use('present_files', { filepaths: [file_path] }),
+        result('present_files', { type: 'local_resource', file_path })
+      )
+    ).toEqual([['tool', '[File: plan.docx]']]);
+  });
+
+  it("puts an unknown tool's multi-line input in a code block", () => {
+    expect(shown(use('Db:query', { sql: 'select *\n  from kilns' }))).toEqual([
+      ['tool', '**Db:query**\n\n```\nselect *\n  from kilns\n```'],
+    ]);
   });
 
   it('keeps a command with its short output, and leaves out long output', () => {
