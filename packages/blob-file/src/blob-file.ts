@@ -7,7 +7,8 @@ import {
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { bytesWithin, SliceReader, type SlicedBytes } from './sliced-bytes';
 
-const PIECE_BYTES = 256 * 1024;
+/** Each slice of a `File` costs a round trip to the browser's main process. */
+const CHUNK_BYTES = 1024 * 1024;
 const STORED = 0;
 
 const ZIP_OPTIONS: ZipReaderConstructorOptions = {
@@ -64,7 +65,7 @@ export function blobFile(name: string, blob: SlicedBytes): ExportFile {
     path: name,
     size: blob.size,
     storedSize: blob.size,
-    readText: () => decode(new SliceReader(blob).createReadable({ chunkSize: PIECE_BYTES })),
+    readText: () => decode(new SliceReader(blob).createReadable({ chunkSize: CHUNK_BYTES })),
     listZip: () => listZip(blob),
   };
 }

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { ExportFile } from '@aforesaid/importers';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { blobFile } from '..';
 import { zipFile } from '../../../../test/fixtures';
 
@@ -46,16 +46,26 @@ it('lists an entry whose name starts with a slash', async () => {
   ]);
 });
 
-it('reads little of an entry that is left early, as often as asked, and then all of it', async () => {
-  const text = randomBytes(4 * MB).toString('base64');
-  const { meter, file } = metered((await zipFile('', { 'a.txt': text }, { level: 1 })).buffer);
-  const [entry] = await file.listZip();
-  for (let turn = 0; turn < 10; turn++) {
-    meter.bytesRead = 0;
-    for await (const piece of entry!.readText()) if (piece) break;
-    expect(meter.bytesRead).toBeLessThan(2 * MB);
+describe('a read that stops after the first chunk', () => {
+  const text = randomBytes(8 * MB).toString('base64');
+  const zip = zipFile('', { 'a.txt': text }, { level: 1 });
+
+  async function readFirstChunk(file: ExportFile) {
+    for await (const chunk of file.readText()) if (chunk) break;
   }
-  expect((await textOf(entry!)) === text).toBe(true);
+
+  it('leaves most of the entry unread', async () => {
+    const { meter, file } = metered((await zip).buffer);
+    const [entry] = await file.listZip();
+    await readFirstChunk(entry!);
+    expect(meter.bytesRead).toBeLessThan(entry!.storedSize / 2);
+  });
+
+  it("doesn't block a later full read, however often it happens", async () => {
+    const [entry] = await blobFile('a.zip', new Blob([(await zip).buffer])).listZip();
+    for (let attempt = 0; attempt < 10; attempt++) await readFirstChunk(entry!);
+    expect((await textOf(entry!)) === text).toBe(true);
+  });
 });
 
 it('opens a stored inner zip where it lies, without reading its media', async () => {
