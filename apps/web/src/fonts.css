@@ -15,13 +15,6 @@
 
 @font-face {
   font-family: Inter;
-  font-weight: 500;
-  font-display: swap;
-  src: url('../../mobile/assets/fonts/Inter-Medium.ttf');
-}
-
-@font-face {
-  font-family: Inter;
   font-weight: 600;
   font-display: swap;
   src: url('../../mobile/assets/fonts/Inter-SemiBold.ttf');
