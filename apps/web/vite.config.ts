@@ -19,8 +19,7 @@ export default defineConfig(({ mode }) => ({
   base: '/app/',
   plugins: [
     react(),
-    // Only built files are cached, never a reply of the API. A new release takes over once the old
-    // one's tabs are closed, so an update can't interrupt an import.
+    // Precaches the build output and never an API response. src/apply-update.ts handles updates.
     VitePWA({
       injectRegister: 'script-defer',
       workbox: {
@@ -42,6 +41,8 @@ export default defineConfig(({ mode }) => ({
       },
     }),
   ],
+  // In kB, just under the largest file that Workbox precaches. MathJax is one lazy chunk.
+  build: { chunkSizeWarningLimit: 2000 },
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },

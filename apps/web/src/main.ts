@@ -1,5 +1,6 @@
 import { createHttpServices } from '@aforesaid/mobile';
 import { config } from 'zod';
+import { applyWaitingUpdate } from './apply-update';
 import { browserPlatform as platform } from './platform/browser-platform';
 import { otherTabs } from './platform/other-tabs';
 import { renderApp } from './render-app';
@@ -11,3 +12,4 @@ const { server, storage, locks } = platform;
 const http = createHttpServices({ server, storage, locks, otherTabs, refreshTokens: 'cookie' });
 
 renderApp({ platform, ...http });
+void applyWaitingUpdate();
