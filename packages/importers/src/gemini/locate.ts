@@ -16,8 +16,11 @@ import { isWorkspaceChat } from './workspace';
 
 const CELLS_SAMPLED = 50;
 
-/** AI Studio's files are named after their chats, with any dots those have and no extension. */
+/** Activity files, Workspace chats, and names without an extension. */
 const DATA_NAME = /\.(json|html?)$|^conversation_.*\.txt$|(?<!\.[a-z][a-z\d]{0,4})$/i;
+const NON_BINARY_NAME =
+  /(?<!\.(?:png|jpe?g|gif|webp|avif|heic|mp[34]|m4a|wav|ogg|mov|webm|pdf|zip))$/i;
+const AI_STUDIO_DIRECTORY = /ai ?studio[^/]*\//i;
 const GEMINI_PATH = /gemini|\bbard\b|ai ?studio/i;
 /** The user's own uploads lie beside the log, and can be exports themselves. */
 const UPLOAD_NAME = /-[\da-f]{16}(\.\w+)?$/;
@@ -61,17 +64,22 @@ async function thoseHoldingGemini(files: ExportFile[]): Promise<ExportFile[]> {
   return found;
 }
 
+function isCandidate({ path }: ExportFile): boolean {
+  // AI Studio names a file after its chat, so a title like "Next.js" appears to have an extension.
+  if (AI_STUDIO_DIRECTORY.test(path)) return true;
+  return DATA_NAME.test(baseName(path)) && !UPLOAD_NAME.test(baseName(path));
+}
+
 /** Names are translated, so content decides. Paths only keep other products' files unread. */
 export async function locateGemini({ isZip, files }: OpenedExport): Promise<ExportFile[]> {
   const [first] = files;
   if (!isZip) return first && (await holdsGemini(first)) ? files : [];
 
-  const data = filesNamed(files, DATA_NAME).filter(({ path }) => !UPLOAD_NAME.test(baseName(path)));
-  const named = data.filter(({ path }) => GEMINI_PATH.test(path));
-  const found = await thoseHoldingGemini(named);
+  const candidates = filesNamed(files, NON_BINARY_NAME).filter(isCandidate);
+  const found = await thoseHoldingGemini(candidates.filter(({ path }) => GEMINI_PATH.test(path)));
   if (found.length > 0) return found;
 
-  const others = data.filter(({ path }) => !GEMINI_PATH.test(path));
-  const isHomeMade = !files.some(({ path }) => SERVICE_EXPORT_PATH.test(path));
-  return thoseHoldingGemini(isHomeMade ? others : others.filter(isActivityLog));
+  const others = candidates.filter(({ path }) => !GEMINI_PATH.test(path));
+  const isUserCreatedZip = !files.some(({ path }) => SERVICE_EXPORT_PATH.test(path));
+  return thoseHoldingGemini(isUserCreatedZip ? others : others.filter(isActivityLog));
 }

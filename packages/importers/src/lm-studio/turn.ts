@@ -2,6 +2,7 @@ import type { MessageInput, Role } from '@aforesaid/contract';
 import {
   asFields,
   asFieldsList,
+  asId,
   asList,
   asRole,
   asText,
@@ -17,10 +18,10 @@ import {
 } from '../core';
 
 /** The version on screen; the others are edits and regenerations. */
-function selectedVersion(turn: Fields): Fields {
+function getSelectedVersion(turn: Fields): Fields {
   const versions = asList(turn.versions);
   if (versions.length === 0) return turn;
-  const index = Math.trunc(Number(turn.currentlySelected)) || 0;
+  const index = Math.trunc(Number(asId(turn.currentlySelected))) || 0;
   return asFields(versions[Math.max(0, Math.min(index, versions.length - 1))]);
 }
 
@@ -80,7 +81,7 @@ export function stepTimes(turn: Fields): (string | undefined)[] {
 }
 
 export function readTurn(turn: Fields): MessageInput[] {
-  const version = selectedVersion(turn);
+  const version = getSelectedVersion(turn);
   const hasSteps = Array.isArray(version.steps);
   const role = asRole(version.role) ?? (hasSteps ? 'assistant' : 'user');
   const blocks = hasSteps

@@ -5,12 +5,12 @@ import {
   isWebAddress,
   paragraphs,
   toIsoTime,
+  type Pace,
 } from '../../core';
 import type { ReadOutcome } from '../../export-plan';
 import { htmlToMarkdown } from '../html/html-to-markdown';
 import type { ActivityRecord } from './activity-record';
-import { classifyRecords, type Canvas, type Turn } from './classify-records';
-import { groupCanvases, groupTurns } from './group-activity';
+import type { Canvas, Turn } from './classify-records';
 
 /** For a recording or picture that no note names. */
 function wordlessPrompt({ storedFiles, answerHtml }: ActivityRecord): string {
@@ -18,51 +18,41 @@ function wordlessPrompt({ storedFiles, answerHtml }: ActivityRecord): string {
   return attachmentNames(uploads) || '[Attachment]';
 }
 
-function promptText({ prompt, record }: Turn): string {
+function formatPrompt({ prompt, record }: Turn): string {
   const uploads = record.notes.filter(({ url }) => url && !isWebAddress(url));
+  if (uploads.length === 0) return prompt || wordlessPrompt(record);
   const names = attachmentNames(uploads.map(({ text }) => text.replace(/^\s*-\s/, '')));
   return paragraphs([prompt, names]) || wordlessPrompt(record);
 }
 
-function chatOf(externalId: string, turns: Turn[]): ReadOutcome {
+/** Awaits `pace` for each turn, because converting a long chat's HTML would block the UI thread. */
+export async function convertChat(
+  externalId: string,
+  turns: Turn[],
+  pace: Pace
+): Promise<ReadOutcome> {
   const messages: MessageInput[] = [];
   for (const turn of turns) {
+    await pace();
     const createdAt = toIsoTime(turn.record.second);
     messages.push(
-      { role: 'user', content: promptText(turn), createdAt },
+      { role: 'user', content: formatPrompt(turn), createdAt },
       { role: 'assistant', content: htmlToMarkdown(turn.record.answerHtml), createdAt }
     );
   }
   return finishConversation({ externalId, messages });
 }
 
-function documentOf(externalId: string, versions: Canvas[]): ReadOutcome {
+export function convertCanvas(externalId: string, versions: Canvas[]): ReadOutcome {
+  // An untitled conversation is normally named by its first words, which is useless for code.
+  const defaultTitle = versions[0]?.document.startsWith('```') ? 'Untitled Canvas' : undefined;
   return finishConversation({
     externalId,
-    title: versions[0]?.title,
+    title: versions[0]?.title || defaultTitle,
     messages: versions.map(({ record, title, document }) => ({
       role: 'assistant',
       content: document || title,
       createdAt: toIsoTime(record.second),
     })),
   });
-}
-
-/** One function for each conversation in the log. Answers are converted only when it is called. */
-export function activityConversations(records: ActivityRecord[]): (() => ReadOutcome)[] {
-  const { turns, canvases } = classifyRecords(records);
-  return [
-    ...Array.from(
-      groupTurns(turns),
-      ([id, chat]) =>
-        () =>
-          chatOf(id, chat)
-    ),
-    ...Array.from(
-      groupCanvases(canvases),
-      ([id, versions]) =>
-        () =>
-          documentOf(id, versions)
-    ),
-  ];
 }

@@ -24,8 +24,14 @@ export interface ActivityRecord {
 const CHAT_LINK =
   /(?:gemini|bard)\.google\.com\/(?:u\/\d+\/)?(?:app|chat|gem\/[\w-]+)\/(?:c\/)?([\w-]+)/g;
 
-export function chatIdsIn(text: string): string[] {
-  return Array.from(new Set(Array.from(text.matchAll(CHAT_LINK), ([, id = '']) => id)));
+/** The distinct chat ids that `text` links to. */
+export function extractChatIds(text: string): string[] {
+  const chatIds = new Set<string>();
+  // `matchAll` clones the pattern on every call, which is costly once per record.
+  for (let match = CHAT_LINK.exec(text); match; match = CHAT_LINK.exec(text)) {
+    chatIds.add(match[1] ?? '');
+  }
+  return [...chatIds];
 }
 
 /** Product names are translated, but keep this word. */

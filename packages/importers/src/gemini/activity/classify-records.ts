@@ -1,3 +1,4 @@
+import type { Pace } from '../../core';
 import type { ActivityRecord } from './activity-record';
 import { isLabelledEvent, labelledCanvas, labelledPrompt, learnLabel } from './labels';
 
@@ -15,6 +16,7 @@ export interface Canvas {
 
 /** Under an unknown label, text this long is kept as a document: no survey answer comes near it. */
 const DOCUMENT_LENGTH = 300;
+const LABEL_SAMPLE_SIZE = 2000;
 
 /** The document is a note in JSON, and follows the title's line in HTML. */
 function asCanvas(record: ActivityRecord): Canvas | undefined {
@@ -29,33 +31,44 @@ function asCanvas(record: ActivityRecord): Canvas | undefined {
   return isDocument ? { record, title: heading, document } : undefined;
 }
 
-function isTurnWhateverItsLabel({ answerHtml, chatIds }: ActivityRecord, title: string): boolean {
+/** A record with an answer or a chat link is a turn, even if its label is unknown. */
+function hasTurnContent({ answerHtml, chatIds, title }: ActivityRecord): boolean {
   if (answerHtml) return true;
-  return chatIds.length > 0 && !isLabelledEvent(title) && labelledCanvas(title) === undefined;
+  const label = title.trim();
+  return chatIds.length > 0 && !isLabelledEvent(label) && labelledCanvas(label) === undefined;
 }
 
-/** Picks the turns and Canvas documents out of the log, in its order, and leaves other events. */
-export function classifyRecords(records: ActivityRecord[]): { turns: Turn[]; canvases: Canvas[] } {
-  const entries = records.map(record => {
-    const title = record.title.trim();
-    const prompt = labelledPrompt(title);
-    return { record, title, prompt, isTurn: isTurnWhateverItsLabel(record, title) };
-  });
-  const hasLearntLabel = learnLabel(
-    entries.filter(entry => entry.isTurn && entry.prompt === undefined).map(entry => entry.title)
-  );
+/** Titles of turns in a language that `labelledPrompt` does not know. */
+function sampleUnknownTitles(records: ActivityRecord[]): string[] {
+  return records
+    .filter(hasTurnContent)
+    .slice(0, LABEL_SAMPLE_SIZE)
+    .map(record => record.title.trim())
+    .filter(title => labelledPrompt(title) === undefined);
+}
 
+/** Extracts the turns and Canvas documents from `records`, in order, and drops other events. */
+export async function classifyRecords(
+  records: ActivityRecord[],
+  pace: Pace
+): Promise<{ turns: Turn[]; canvases: Canvas[] }> {
+  const hasInferredLabel = learnLabel(sampleUnknownTitles(records));
   const turns: Turn[] = [];
   const canvases: Canvas[] = [];
-  for (const { record, title, prompt, isTurn } of entries) {
-    const canvas = isTurn || prompt !== undefined ? undefined : asCanvas(record);
-    const isUnansweredPrompt = (): boolean =>
-      !isLabelledEvent(title) && !(canvas && title.includes('Canvas')) && hasLearntLabel(title);
-    if (isTurn || prompt !== undefined || isUnansweredPrompt()) {
+  for (const record of records) {
+    await pace();
+    const title = record.title.trim();
+    const prompt = labelledPrompt(title);
+    if (prompt !== undefined || hasTurnContent(record)) {
       turns.push({ record, prompt: prompt ?? title });
-    } else if (canvas) {
-      canvases.push(canvas);
+      continue;
     }
+    if (isLabelledEvent(title)) continue;
+
+    const canvas = asCanvas(record);
+    const isUnansweredPrompt = hasInferredLabel(title) && !(canvas && title.includes('Canvas'));
+    if (isUnansweredPrompt) turns.push({ record, prompt: title });
+    else if (canvas) canvases.push(canvas);
   }
   return { turns, canvases };
 }

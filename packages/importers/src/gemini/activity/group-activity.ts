@@ -1,9 +1,9 @@
 import { TIME_GROUP_ID_PREFIX } from '@aforesaid/contract';
-import { contentId } from '../../core';
+import { contentId, type Pace } from '../../core';
 import type { ActivityRecord } from './activity-record';
 import type { Canvas, Turn } from './classify-records';
 
-const LONGEST_PAUSE_SECONDS = 30 * 60;
+const MAX_GAP_SECONDS = 30 * 60;
 
 function addTo<Item>(groups: Map<string, Item[]>, id: string, item: Item): void {
   const group = groups.get(id);
@@ -18,36 +18,43 @@ function recordId({ second, writtenDate }: ActivityRecord, text: string): string
     : `${second}-${contentId([text])}`;
 }
 
-/** The log's own order settles ties, and places a turn whose date is unreadable. */
-function oldestFirst(turns: Turn[]): Turn[] {
-  const seconds = turns.flatMap(({ record }) => record.second ?? []);
-  const isNewestFirst = (seconds[0] ?? 0) >= (seconds.at(-1) ?? 0);
-  let time = 0;
-  return (isNewestFirst ? turns.toReversed() : turns)
-    .map(turn => ({ turn, time: (time = turn.record.second ?? time) }))
-    .sort((a, b) => a.time - b.time)
-    .map(({ turn }) => turn);
+/** Sorts oldest first. File order breaks ties and positions a turn that has no valid date. */
+function sortTurns(turns: Turn[]): Turn[] {
+  const isDated = (turn: Turn): boolean => turn.record.second !== null;
+  const firstSecond = turns.find(isDated)?.record.second ?? 0;
+  const lastSecond = turns.findLast(isDated)?.record.second ?? 0;
+  let second = 0;
+  const entries = (firstSecond >= lastSecond ? turns.toReversed() : turns).map(turn => {
+    second = turn.record.second ?? second;
+    return { turn, second };
+  });
+  return entries.sort((a, b) => a.second - b.second).map(entry => entry.turn);
+}
+
+function createTimeGroupId({ record, prompt }: Turn): string {
+  return TIME_GROUP_ID_PREFIX + recordId(record, prompt);
 }
 
 /**
- * Turns by conversation id. A turn from before a branch point links to several chats and goes in
- * each. Without links the true chats are lost, so a long pause starts a new one, which is named
- * after its first turn and so keeps its id as it grows.
+ * Groups turns by conversation id. A turn from before a branch point links to several chats and is
+ * added to each. Turns without links are split at gaps over `MAX_GAP_SECONDS`; such a group takes
+ * its id from its first turn, so the id is stable as the group grows.
  */
-export function groupTurns(turns: Turn[]): Map<string, Turn[]> {
+export async function groupTurns(turns: Turn[], pace: Pace): Promise<Map<string, Turn[]>> {
   const chats = new Map<string, Turn[]>();
-  let current = { id: '', lastSecond: -Infinity };
-  for (const turn of oldestFirst(turns)) {
+  let timeGroupId = '';
+  let previousSecond = -Infinity;
+  for (const turn of sortTurns(turns)) {
+    await pace();
     const { chatIds, second } = turn.record;
-    const ownId = (): string => TIME_GROUP_ID_PREFIX + recordId(turn.record, turn.prompt);
     if (chatIds.length > 0) {
       for (const id of chatIds) addTo(chats, id, turn);
     } else if (second === null) {
-      addTo(chats, ownId(), turn);
+      addTo(chats, createTimeGroupId(turn), turn);
     } else {
-      const isNewChat = second - current.lastSecond > LONGEST_PAUSE_SECONDS;
-      current = { id: isNewChat ? ownId() : current.id, lastSecond: second };
-      addTo(chats, current.id, turn);
+      if (second - previousSecond > MAX_GAP_SECONDS) timeGroupId = createTimeGroupId(turn);
+      previousSecond = second;
+      addTo(chats, timeGroupId, turn);
     }
   }
   return chats;

@@ -2,7 +2,7 @@ import { htmlAttribute } from '../../core';
 import { looksLikeDate, readWrittenDate } from '../dates/written-date';
 import { htmlToText } from '../html/scan-html';
 import {
-  chatIdsIn,
+  extractChatIds,
   namesGemini,
   withLineFeeds,
   type ActivityRecord,
@@ -10,10 +10,11 @@ import {
 } from './activity-record';
 
 const CONTENT_CELL = /<div\s+class="content-cell[^<>]*>/;
-const LINE_END = /<br\s*\/?>|$/g;
-/** Prompts are escaped, so any tag but a link belongs to the answer. */
-const ANSWER_MARKUP = /<(?!\/|a[\s>])/;
+const LINE_BREAK = /<br\s*\/?>/;
+/** Prompts are escaped, so any tag but a link or a line break belongs to the answer. */
+const ANSWER_MARKUP = /<(?!\/|a[\s>]|br\s*\/?>)/;
 const LINK = /<a(\s[^<>]*)>/;
+const SOURCE_ATTRIBUTE = /\ssrc="[^"]*"/g;
 const NO_ANSWER = /^\s*(?:<(?:br\s*\/?|\/div)>\s*){0,8}$/;
 
 /** "Attached 2 files." or "1 generated image.", in any language. */
@@ -21,37 +22,50 @@ const COUNT = /^[^\p{Nd}\n]{0,40}\p{Nd}{1,3}[^\p{Nd}\n]{0,40}$/u;
 const GENERATED_COUNT = /^\d+ generated \w+\.$/;
 
 interface Body {
-  /** The markup of each line before the date. */
-  lines: string[];
+  /** The lines before the date: the title, then any subtitles. */
+  lines: Note[];
   writtenDate: string;
   answerHtml: string;
 }
 
-/** Prompts quote dates too. The record's own is the last line that is one, before the answer. */
-function splitBody(body: string): Body {
-  const lines: string[] = [];
-  let date = { index: 0, text: '', end: 0 };
-  let at = 0;
-  for (const lineEnd of body.matchAll(LINE_END)) {
-    const whole = body.slice(at, lineEnd.index);
-    const answerAt = whole.search(ANSWER_MARKUP);
-    const line = answerAt === -1 ? whole : whole.slice(0, answerAt);
-    at += answerAt === -1 ? whole.length + lineEnd[0].length : answerAt;
-    const text = lines.length > 0 ? htmlToText(line).trim() : '';
-    if (text && looksLikeDate(text)) date = { index: lines.length, text, end: at };
-    lines.push(line);
-    if (answerAt !== -1) break;
-  }
-  const answer = body.slice(date.end || at);
+function parseLine(html: string): Note {
+  const linkAttributes = LINK.exec(html)?.[1];
   return {
-    lines: date.text ? lines.slice(0, date.index) : lines,
-    writtenDate: date.text,
-    answerHtml: NO_ANSWER.test(answer) ? '' : answer,
+    text: htmlToText(html),
+    url: linkAttributes ? htmlAttribute(linkAttributes, 'href') : '',
   };
 }
 
-function toNote(line: string): Note {
-  return { text: htmlToText(line), url: htmlAttribute(LINK.exec(line)?.[1] ?? '', 'href') };
+/** Prompts can quote dates, so the record's own is the last date line before the answer. */
+function splitBody(body: string): Body {
+  const markupIndex = ANSWER_MARKUP.exec(body)?.index ?? body.length;
+  const htmlLines = body.slice(0, markupIndex).split(LINE_BREAK);
+  const lines = htmlLines.map(parseLine);
+  const dateIndex = lines.findLastIndex(
+    (line, index) => index > 0 && looksLikeDate(line.text.trim())
+  );
+  const markup = body.slice(markupIndex);
+  if (dateIndex === -1) return { lines, writtenDate: '', answerHtml: markup };
+
+  const answerHtml = htmlLines.slice(dateIndex + 1).join('<br>') + markup;
+  return {
+    lines: lines.slice(0, dateIndex),
+    writtenDate: lines[dateIndex]?.text.trim() ?? '',
+    answerHtml: NO_ANSWER.test(answerHtml) ? '' : answerHtml,
+  };
+}
+
+function decodeFileName(url: string): string {
+  try {
+    return decodeURIComponent(url);
+  } catch {
+    return url;
+  }
+}
+
+function extractFileNames(previewCell: string): string[] {
+  const attributes = previewCell.match(SOURCE_ATTRIBUTE) ?? [];
+  return attributes.map(attribute => decodeFileName(htmlAttribute(attribute, 'src')));
 }
 
 /** Nothing marks where a prompt ends, so only lines that are surely Google's count as notes. */
@@ -67,17 +81,19 @@ function notesStart(lines: Note[], answerHtml: string): number {
 }
 
 export function readHtmlRecord(cell: string): ActivityRecord {
-  const [header = '', body = '', ...others] = withLineFeeds(cell).split(CONTENT_CELL);
-  const caption = others.at(-1) ?? '';
+  const [header = '', body = '', ...otherCells] = withLineFeeds(cell).split(CONTENT_CELL);
+  const caption = otherCells.pop() ?? '';
   const { lines, writtenDate, answerHtml } = splitBody(body);
-  const notes = lines.map(toNote);
-  const titleLines = notes.splice(0, notesStart(notes, answerHtml));
-  const chatIds = chatIdsIn(caption);
+  const titleLineCount = notesStart(lines, answerHtml);
+  const chatIds = extractChatIds(caption);
   return {
     isGemini: chatIds.length > 0 || namesGemini(header) || namesGemini(caption),
-    title: titleLines.map(line => line.text).join('\n'),
-    notes,
-    storedFiles: [],
+    title: lines
+      .slice(0, titleLineCount)
+      .map(line => line.text)
+      .join('\n'),
+    notes: lines.slice(titleLineCount),
+    storedFiles: otherCells.flatMap(extractFileNames),
     second: readWrittenDate(writtenDate),
     writtenDate,
     answerHtml,

@@ -1,5 +1,5 @@
 import { asFieldsList, asList, asText, hasText, toMillis, type Fields } from '../../core';
-import { chatIdsIn, namesGemini, withLineFeeds, type ActivityRecord } from './activity-record';
+import { extractChatIds, namesGemini, withLineFeeds, type ActivityRecord } from './activity-record';
 
 export function readJsonRecord(fields: Fields): ActivityRecord {
   const products = [fields.header, ...asList(fields.products), ...asList(fields.activityControls)]
@@ -8,7 +8,7 @@ export function readJsonRecord(fields: Fields): ActivityRecord {
   const details = asFieldsList(fields.details).map(
     ({ url, name }) => `${asText(url)} ${asText(name)}`
   );
-  const chatIds = chatIdsIn(details.join(' '));
+  const chatIds = extractChatIds(details.join(' '));
   const answers = asFieldsList(fields.safeHtmlItem)
     .map(item => item.html)
     .filter(hasText);

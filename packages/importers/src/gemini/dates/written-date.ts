@@ -21,10 +21,12 @@ function asciiDigit(digit: string): string {
   return String((code >= 0x900 && code < 0xe00 ? code - 6 : code) % 16);
 }
 
-function simplify(text: string): string {
-  return text
-    .replace(/\p{Cf}/gu, '')
-    .replace(/[^\P{Nd}\d]/gu, asciiDigit)
+/** Lower-cases `text` and normalizes its digits and whitespace to ASCII. */
+function normalizeDate(text: string): string {
+  const asciiDigitText = /[^\s!-~]/.test(text)
+    ? text.replace(/\p{Cf}/gu, '').replace(/[^\P{Nd}\d]/gu, asciiDigit)
+    : text;
+  return asciiDigitText
     .replace(/[\s年月日]+/g, ' ')
     .trim()
     .toLowerCase();
@@ -32,8 +34,8 @@ function simplify(text: string): string {
 
 /** Whether a line is a date with a time, even one in words that `readWrittenDate` doesn't know. */
 export function looksLikeDate(line: string): boolean {
-  if (line.length > LONGEST_DATE) return false;
-  const text = simplify(line);
+  if (line.length > LONGEST_DATE || !/\p{Nd}{4}/u.test(line)) return false;
+  const text = normalizeDate(line);
   return CLOCK.test(text) && YEAR.test(text);
 }
 
@@ -70,7 +72,7 @@ function hourOfDay(hour: number, textWords: string[]): number {
  */
 export function readWrittenDate(line: string): number | null {
   if (line.length > LONGEST_DATE) return null;
-  const text = simplify(line);
+  const text = normalizeDate(line);
   const clock = CLOCK.exec(text);
   if (!clock) return null;
 

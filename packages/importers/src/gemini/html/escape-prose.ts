@@ -7,7 +7,7 @@ const LEFT_AS_WRITTEN = [
 const TAKEN_FOR_MARKUP = [
   /`|(?<! )\*|\*(?! )|(?<=[^\s(])~/, // code, emphasis, strike-through
   /(?<![\p{L}\p{N}])_|_(?![\p{L}\p{N}])/u, // emphasis, unless inside a word
-  /\\(?=[!-'*-/:-@\\^-`{-~])|&(?=#?\w{1,32};)/, // escapes and entities
+  /\\(?=[!-'*-/:-@\\^-`{-~]|$)|&(?=#?\w{1,32};)/, // escapes and entities
   /(?<=\n)(?:#(?=#{0,5}(?!\S))|>|[-+](?!\S)|[-=](?=[-=]*$))/m, // headings, quotes, bullets, rules
   /[.)](?<=\n\d{1,9}.)(?!\S)/, // numbered items
 ];

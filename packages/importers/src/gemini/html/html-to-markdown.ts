@@ -9,7 +9,9 @@ const SPACE = 0x20;
 
 const PARAGRAPHS = new Set('p div section details summary figure figcaption dt dd'.split(' '));
 const ENDED_BY_THE_NEXT = new Set(['li', 'tr', 'td', 'th']);
-const NEEDS_TIDYING = /[\n\r\t*_`~\\&|]| {2}|^ ?[-+=#>\d]/;
+const SPECIAL_CHARACTER = /[\n\r\t*_`~\\&|]/;
+const REPEATED_SPACE = / {2}/;
+const BLOCK_MARKER_START = /^ ?[-+=#>\d]/;
 
 /** A bare line feed was in the answer. One with spaces around it came from indenting the page. */
 function collapseSpace(text: string): string {
@@ -24,11 +26,11 @@ class Converter implements Conversion, HtmlHandler {
   private readonly openNames: string[] = [];
   private readonly endings: (() => void)[] = [];
 
-  open(name: string, attributes: string): void {
+  onOpenTag(name: string, attributes: string): void {
     if (name === 'br') return this.lineBreak();
     if (this.verbatim !== null) return;
     if (PARAGRAPHS.has(name)) return this.writer.endBlock();
-    if (name === this.openNames.at(-1) && ENDED_BY_THE_NEXT.has(name)) this.close(name);
+    if (name === this.openNames.at(-1) && ENDED_BY_THE_NEXT.has(name)) this.onCloseTag(name);
     if (this.openNames.length === MAX_DEPTH) return this.writer.space();
 
     const ending = ELEMENTS.get(name)?.(this, attributes);
@@ -37,7 +39,7 @@ class Converter implements Conversion, HtmlHandler {
     this.endings.push(ending);
   }
 
-  close(name: string): void {
+  onCloseTag(name: string): void {
     const depth = this.openNames.lastIndexOf(name);
     if (depth !== -1) this.closeDownTo(depth);
     else if (PARAGRAPHS.has(name)) this.writer.endBlock();
@@ -50,10 +52,10 @@ class Converter implements Conversion, HtmlHandler {
     }
   }
 
-  text(text: string): void {
+  onText(text: string): void {
     if (this.verbatim !== null) this.verbatim += text;
     else if (text === '\n') this.writer.endLine();
-    else if (NEEDS_TIDYING.test(text)) this.writeUntidy(text);
+    else if (this.needsEscaping(text)) this.writeEscaped(text);
     else this.writeWords(text);
   }
 
@@ -63,8 +65,14 @@ class Converter implements Conversion, HtmlHandler {
     else this.writer.endLine();
   }
 
-  private writeUntidy(untidy: string): void {
-    const text = collapseSpace(untidy);
+  /** A fast check that lets most text skip `collapseSpace` and `escapeProse`. */
+  private needsEscaping(text: string): boolean {
+    if (SPECIAL_CHARACTER.test(text) || REPEATED_SPACE.test(text)) return true;
+    return this.writer.isAtLineStart && BLOCK_MARKER_START.test(text);
+  }
+
+  private writeEscaped(rawText: string): void {
+    const text = collapseSpace(rawText);
     const escaped = escapeProse(this.writer.isAtLineStart ? text.replace(/^\s?/, '\n') : text);
     const lines = (this.headerRule === null ? escaped : escaped.replaceAll('|', '\\|')).split('\n');
     lines.forEach((line, index) => {

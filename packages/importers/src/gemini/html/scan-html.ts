@@ -1,33 +1,69 @@
 import { decodeHTML } from 'entities/decode';
 
-const MARKUP = /<(?:(\/?)([a-z][a-z\d-]{0,31})([^<>"]*(?:"[^"]*"[^<>"]*){0,64})|![^<>]*)>/gi;
+const SLASH = 0x2f;
+const GREATER_THAN = 0x3e;
+
+const TAG_NAME = /[a-z][a-z\d-]*/iy;
+/** From the end of a tag's name through its `>`. The bound on quoted values keeps scans linear. */
+const TAG_REMAINDER = /[\s/][^<>"']*(?:(?:"[^"]*"|'[^']*')[^<>"']*){0,64}>/y;
+const COMMENT_OR_DOCTYPE = /<!(?:--[^]*?(?:-->|$)|[^<>]*>)/y;
 
 export interface HtmlHandler {
-  open(name: string, attributes: string): void;
-  close(name: string): void;
-  text(text: string): void;
+  /** `attributes` is the unparsed text after the lower-case `name`. */
+  onOpenTag(name: string, attributes: string): void;
+  onCloseTag(name: string): void;
+  onText(text: string): void;
+}
+
+/** The index after the match of the sticky `pattern` at `startIndex`, or -1. */
+function findMatchEnd(pattern: RegExp, html: string, startIndex: number): number {
+  pattern.lastIndex = startIndex;
+  return pattern.test(html) ? pattern.lastIndex : -1;
+}
+
+function findTagEnd(html: string, nameEnd: number): number {
+  if (html.charCodeAt(nameEnd) === GREATER_THAN) return nameEnd + 1;
+  return findMatchEnd(TAG_REMAINDER, html, nameEnd);
+}
+
+function decodeEntities(text: string): string {
+  return text.includes('&') ? decodeHTML(text) : text;
 }
 
 /**
- * Reports tags and decoded text in order. Google writes its pages from sanitised trees, so this is
- * enough, and a full HTML parser takes several times as long as all the rest of an import.
+ * Reports tags and decoded text in document order. Takeout serializes sanitized trees, so no error
+ * recovery is needed, and htmlparser2 alone would take longer than `JSON.parse` of the whole export.
+ * A differential test compares the two.
  */
 export function scanHtml(html: string, handler: HtmlHandler): void {
-  let at = 0;
-  while (at < html.length) {
-    MARKUP.lastIndex = at;
-    const tag = MARKUP.exec(html);
-    const textEnd = tag?.index ?? html.length;
-    if (textEnd > at) handler.text(decodeHTML(html.slice(at, textEnd)));
-    if (!tag) return;
-    at = textEnd + tag[0].length;
-    const name = tag[2]?.toLowerCase();
-    if (name && tag[1]) handler.close(name);
-    else if (name) handler.open(name, tag[3] ?? '');
+  let textStart = 0;
+  let tagStart = html.indexOf('<');
+  while (tagStart !== -1) {
+    const isCloseTag = html.charCodeAt(tagStart + 1) === SLASH;
+    const nameStart = tagStart + (isCloseTag ? 2 : 1);
+    const nameEnd = findMatchEnd(TAG_NAME, html, nameStart);
+    const tagEnd =
+      nameEnd === -1 ? findMatchEnd(COMMENT_OR_DOCTYPE, html, tagStart) : findTagEnd(html, nameEnd);
+    if (tagEnd === -1) {
+      tagStart = html.indexOf('<', tagStart + 1);
+      continue;
+    }
+
+    if (tagStart > textStart) handler.onText(decodeEntities(html.slice(textStart, tagStart)));
+    if (nameEnd !== -1) {
+      const name = html.slice(nameStart, nameEnd).toLowerCase();
+      if (isCloseTag) handler.onCloseTag(name);
+      else handler.onOpenTag(name, html.slice(nameEnd, tagEnd - 1));
+    }
+    textStart = tagEnd;
+    tagStart = html.indexOf('<', tagEnd);
   }
+  if (textStart < html.length) handler.onText(decodeEntities(html.slice(textStart)));
 }
 
-/** The text alone, with its spacing as written. */
+/** The decoded text of `html`, with its whitespace unchanged. */
 export function htmlToText(html: string): string {
-  return decodeHTML(html.replace(MARKUP, ''));
+  let result = '';
+  scanHtml(html, { onOpenTag() {}, onCloseTag() {}, onText: text => (result += text) });
+  return result;
 }
