@@ -1,4 +1,6 @@
-CREATE INDEX conversations_by_recency ON conversations (user_id, created_at, id);
+-- The predicate is always true. It keeps foreign-key checks on the primary key.
+CREATE INDEX conversations_by_recency ON conversations (user_id, created_at, id)
+  WHERE created_at > '-infinity';
 
 -- An inverted index over a few dozen conversations of one import. Only import_id is ever updated;
 -- any other change replaces the segment. docs/search-design.md explains why GIN is not used.

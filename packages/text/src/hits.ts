@@ -1,5 +1,5 @@
+import { findCandidateRanges } from './candidate-ranges';
 import { clusterEnd, isUnspaced } from './characters';
-import { fold } from './fold';
 import type { Query, QueryWord, Range, Term } from './query';
 import { tokenize } from './tokenize';
 
@@ -13,23 +13,31 @@ export interface Hit {
 
 /** Every occurrence of each term, in the order of their starts. */
 export function findHits(text: string, terms: Term[]): Hit[] {
-  if (!mayHoldAny(text, terms)) return [];
-
-  const seen = terms.map(term => term.map(word => ({ word, at: new Map<number, Range>() })));
-  const sought = seen.flat();
-  tokenize(text, (token, position, start, end) => {
-    for (const { word, at } of sought) {
-      if (!isMatch(token, word) || at.has(position)) continue;
-      const isHalfOfPair = token !== word.text && isUnspaced(token);
-      at.set(position, [start, isHalfOfPair ? clusterEnd(text, start) : end]);
-    }
-  });
+  const occurrences = terms.map(term =>
+    term.map(word => ({ word, ranges: new Map<number, Range>() }))
+  );
+  const allOccurrences = occurrences.flat();
+  let lastPosition = -1;
+  for (const [offset, rangeEnd] of findCandidateRanges(text, terms)) {
+    const firstPosition = lastPosition + 1;
+    tokenize(text.slice(offset, rangeEnd), (token, position, start, end) => {
+      lastPosition = firstPosition + position;
+      for (const { word, ranges } of allOccurrences) {
+        if (!isMatch(token, word) || ranges.has(lastPosition)) continue;
+        const isHalfOfPair = token !== word.text && isUnspaced(token);
+        ranges.set(lastPosition, [
+          offset + start,
+          isHalfOfPair ? clusterEnd(text, offset + start) : offset + end,
+        ]);
+      }
+    });
+  }
 
   const hits: Hit[] = [];
-  seen.forEach((words, term) => {
-    for (const [position, [start]] of words[0]?.at ?? []) {
-      const last = words.at(-1)?.at.get(position + words.length - 1);
-      if (last && words.every(({ at }, offset) => at.has(position + offset))) {
+  occurrences.forEach((words, term) => {
+    for (const [position, [start]] of words[0]?.ranges ?? []) {
+      const last = words.at(-1)?.ranges.get(position + words.length - 1);
+      if (last && words.every(({ ranges }, offset) => ranges.has(position + offset))) {
         hits.push({ term, start, end: last[1] });
       }
     }
@@ -59,17 +67,4 @@ export function termsOf(hits: Hit[]): Set<number> {
 
 function isMatch(token: string, word: QueryWord): boolean {
   return word.prefix ? token.startsWith(word.text) : token === word.text;
-}
-
-/** Rules most texts out with native calls, which on a phone cost far less than tokenizing. */
-function mayHoldAny(text: string, terms: Term[]): boolean {
-  if (terms.length === 0) return false;
-  const letters = lettersOf(text);
-  return terms.some(term =>
-    term.every(word => letters.includes(lettersOf(word.text.replace(/[+#]/g, ''))))
-  );
-}
-
-function lettersOf(text: string): string {
-  return /[\u0080-\uffff]/.test(text) ? fold(text).replace(/\p{M}/gu, '') : text.toLowerCase();
 }

@@ -7,6 +7,10 @@ const LINK = /!?\[([^[\]]*)\]\((?:[^()]|\([^()]{0,200}\)){0,2000}\)/g;
 const EMPHASIS = /(?<![\w*\\])(\*{1,3}|~~)(?![\s*])([^*~]*[^\s*~\\])\1(?![a-z\d*])/gi;
 const UNDERSCORED = /(?<!\S)_([^\s_][^_]*)_(?!\w)/g;
 const ESCAPED = /\\([*_#|~$])/g;
+// As in Pandoc, the dollar signs must touch the formula, so "$5 or $10" is not one.
+const DOLLAR_MATH = /(?<![\w$\\])\$(?!\s)([^$]{0,200}[^\s$\\])\$(?![\w${(])/g;
+const MATH_DELIMITER = /\$\$|\\[()[\]]/g;
+const INLINE_MARKUP = /[`*_~$[\\]/;
 
 /** Markdown as one line of readable text. Code keeps its punctuation. */
 export function toPlainText(markdown: string): string {
@@ -17,7 +21,7 @@ export function toPlainText(markdown: string): string {
     inCode = !inCode;
     return '';
   });
-  return toOneLine(lines.join(' '));
+  return toOneLine(lines.filter(line => line !== '').join(' '));
 }
 
 export function toOneLine(text: string): string {
@@ -28,8 +32,9 @@ function plainLine(line: string): string {
   if (RULE.test(line)) return '';
   const isTableRow = line.startsWith('|') && line.endsWith('|');
   const body = isTableRow ? line.slice(1, -1).replaceAll('|', ' · ') : line;
-  return body
-    .replace(BLOCK_MARKERS, '')
+  const inline = body.replace(BLOCK_MARKERS, '');
+  if (!INLINE_MARKUP.test(inline)) return inline;
+  return inline
     .replace(/\*\*(`[^`]+`)\*\*/g, '$1')
     .split(INLINE_CODE)
     .map((piece, index) => (index % 2 === 1 ? piece : plainSpan(piece)))
@@ -38,6 +43,8 @@ function plainLine(line: string): string {
 
 function plainSpan(span: string): string {
   return span
+    .replace(DOLLAR_MATH, '$1')
+    .replace(MATH_DELIMITER, '')
     .replace(LINK, '$1')
     .replace(EMPHASIS, '$2')
     .replace(UNDERSCORED, '$1')

@@ -45,6 +45,20 @@ describe('any text', () => {
     );
   });
 
+  it('has a highlight over every token that is searched for', () => {
+    const asciiWords = fc.string({ unit: fc.constantFrom(...'aAbB1 \n.+#’—🙂'), size: 'medium' });
+    fc.assert(
+      fc.property(asciiWords, text => {
+        tokenize(text, (token, _position, start) => {
+          const marks = findMarks(text, parseQuery(`"${token}"`));
+          const wordStart = text.slice(0, start).search(/\w*$/);
+          expect(marks.some(mark => mark[0] <= start && mark[1] > wordStart)).toBe(true);
+        });
+      }),
+      { ...SETTINGS, numRuns: 300 }
+    );
+  });
+
   it('has the same words composed and decomposed', () => {
     fc.assert(
       fc.property(anyText, text => {

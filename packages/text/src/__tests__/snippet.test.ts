@@ -43,6 +43,8 @@ describe('cutSnippet', () => {
     ['See [the guide](https://a.dev/x_(y)) and **`run()`**', 'See the guide and run()'],
     ['| a | b |\n|---|:-:|\n| 1 | 2 |', 'a · b 1 · 2'],
     ['```py\n# note\nf(*a, **b)\n```\n`*x*` is 2*3*4', '# note f(*a, **b) *x* is 2*3*4'],
+    ['It costs $O(n^2)$ or \\(n\\):\n$$\nx = 1\n$$', 'It costs O(n^2) or n: x = 1'],
+    ['From $5 to $10, in $HOME/$USER', 'From $5 to $10, in $HOME/$USER'],
     ['__init__ and snake_case_name', '__init__ and snake_case_name'],
   ])('drops the markup of %j', (markdown, expected) => {
     expect(snippet(markdown)).toBe(expected);

@@ -60,8 +60,12 @@ export interface PostingRange {
 /** A score for each text of a segment. Zero means no match. */
 export type TextScores = Uint16Array;
 
-/** Writes to `scores` the best impact of each text whose successor filter has `successorMask`. */
-export function readPostings(range: PostingRange, successorMask: number, scores: TextScores): void {
+/** Visits each posting whose successor filter has `successorMask`. A text may be visited again. */
+export function readPostings(
+  range: PostingRange,
+  successorMask: number,
+  visit: (textIndex: number, score: number) => void
+): void {
   const { bytes, start, end } = range;
   let penalty = range.startsWithExactWord ? 0 : COMPLETION_PENALTY;
   let textIndex = -1;
@@ -78,8 +82,6 @@ export function readPostings(range: PostingRange, successorMask: number, scores:
       textIndex += (byte & 0x7f) << shift;
     }
     const score = (bytes[offset++] ?? 0) - penalty;
-    if ((filter & successorMask) === successorMask) {
-      scores[textIndex] = Math.max(scores[textIndex] ?? 0, score, 1);
-    }
+    if ((filter & successorMask) === successorMask) visit(textIndex, Math.max(score, 1));
   }
 }

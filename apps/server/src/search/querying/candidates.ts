@@ -2,7 +2,12 @@ import type { Query, QueryWord, Term } from '@aforesaid/text';
 import type { Transaction } from '../../db/database';
 import { readPostings, type PostingRange, type TextScores } from '../format/postings';
 import { getSuccessorMask } from '../format/successors';
-import { loadSegments, type Segment, type SegmentDocument } from '../storage/segment-cache';
+import {
+  loadSegments,
+  SEGMENT_ID_SQL,
+  type Segment,
+  type SegmentDocument,
+} from '../storage/segment-cache';
 import { createFilterPredicate, type Filters } from './filters';
 import { scanWord } from './scan';
 
@@ -29,6 +34,8 @@ interface Lookup {
 
 const NO_SCORES: TextScores = new Uint16Array(0);
 
+const hasDocuments = ({ documents }: SegmentCandidates): boolean => documents.length > 0;
+
 export const isPhrase = (term: Term): boolean => term.length > 1;
 
 export function hasScore({ textStart, textEnd }: SegmentDocument, scores: TextScores): boolean {
@@ -52,29 +59,46 @@ function planLookups(terms: Term[]): Lookup[] {
     .sort((a, b) => estimateRarity(b) - estimateRarity(a));
 }
 
-function intersectScores(target: TextScores, other: TextScores): void {
-  for (let index = 0; index < target.length; index++) {
-    const score = target[index];
-    const otherScore = other[index];
-    target[index] = score && otherScore ? score + otherScore : 0;
-  }
-}
-
+/** Records the lookup's scores in the zeroed array `scores`, and keeps the documents with any. */
 function applyLookup(
   { segment, documents, scoresByTerm }: SegmentCandidates,
   { term, successorMask }: Lookup,
-  ranges: PostingRange[]
+  ranges: PostingRange[],
+  scores: TextScores
 ): SegmentCandidates {
-  const scores = ranges.length > 0 ? new Uint16Array(segment.textCount) : NO_SCORES;
-  for (const range of ranges) readPostings(range, successorMask, scores);
+  const { documentIndexes } = segment;
+  // A phrase scores the sum of its words, in the texts that contain all of them.
   const earlierScores = scoresByTerm.get(term);
-  if (earlierScores) intersectScores(scores, earlierScores);
-  scoresByTerm.set(term, scores);
-  return {
-    segment,
-    documents: documents.filter(document => hasScore(document, scores)),
-    scoresByTerm,
+  const isMatched = new Uint8Array(segment.documents.length);
+  const recordScore = (textIndex: number, score: number): void => {
+    const earlierScore = earlierScores?.[textIndex] ?? 0;
+    if (earlierScores && earlierScore === 0) return;
+    scores[textIndex] = Math.max(scores[textIndex] ?? 0, earlierScore + score);
+    isMatched[documentIndexes[textIndex] ?? 0] = 1;
   };
+  for (const range of ranges) readPostings(range, successorMask, recordScore);
+  scoresByTerm.set(term, scores);
+  return { segment, documents: documents.filter(({ index }) => isMatched[index]), scoresByTerm };
+}
+
+function narrowGroups(
+  groups: SegmentCandidates[],
+  lookup: Lookup,
+  rangesBySegment: Map<string, PostingRange[]>
+): SegmentCandidates[] {
+  // One allocation costs far less than a typed array for each segment.
+  const allScores = new Uint16Array(
+    groups.reduce((sum, { segment }) => sum + segment.documentIndexes.length, 0)
+  );
+  let offset = 0;
+  return groups
+    .map(group => {
+      const { id, documentIndexes } = group.segment;
+      const scores = allScores.subarray(offset, offset + documentIndexes.length);
+      offset += scores.length;
+      return applyLookup(group, lookup, rangesBySegment.get(id) ?? [], scores);
+    })
+    .filter(hasDocuments);
 }
 
 async function loadFiltered(
@@ -84,14 +108,14 @@ async function loadFiltered(
 ): Promise<SegmentCandidates[]> {
   const passesFilters = createFilterPredicate(filters);
   const isFiltered = filters.some(filter => filter !== null);
-  return (await loadSegments(tx, segmentIds)).map(segment => ({
-    segment,
-    documents: isFiltered ? segment.documents.filter(passesFilters) : segment.documents,
-    scoresByTerm: new Map(),
-  }));
+  return (await loadSegments(tx, segmentIds))
+    .map(segment => ({
+      segment,
+      documents: isFiltered ? segment.documents.filter(passesFilters) : segment.documents,
+      scoresByTerm: new Map(),
+    }))
+    .filter(hasDocuments);
 }
-
-const hasDocuments = ({ documents }: SegmentCandidates): boolean => documents.length > 0;
 
 /** The documents that contain every word of `terms`, from `scope` or else the whole archive. */
 async function findContaining(
@@ -107,14 +131,12 @@ async function findContaining(
       includeSuccessors: lookup.successorMask !== 0,
       segmentIds: groups?.map(({ segment }) => segment.id),
     });
-    groups = (groups ?? (await loadFiltered(tx, ranges.keys(), filters)))
-      .filter(hasDocuments)
-      .map(group => applyLookup(group, lookup, ranges.get(group.segment.id) ?? []))
-      .filter(hasDocuments);
+    groups ??= await loadFiltered(tx, ranges.keys(), filters);
+    groups = narrowGroups(groups, lookup, ranges);
   }
   if (groups) return groups;
 
-  const { rows } = await tx.query<{ id: string }>('SELECT id FROM search_segments');
+  const { rows } = await tx.query<{ id: string }>(`SELECT ${SEGMENT_ID_SQL} FROM search_segments`);
   return loadFiltered(
     tx,
     rows.map(({ id }) => id),

@@ -23,8 +23,8 @@ export function compareRanks(a: Rank, b: Rank): number {
 /** The sum of the terms' scores in one text, or 0 if it lacks any term. */
 function scoreText(terms: TextScores[], textIndex: number): number {
   let sum = 0;
-  for (const scores of terms) {
-    const score = scores[textIndex];
+  for (let termIndex = 0; termIndex < terms.length; termIndex++) {
+    const score = terms[termIndex]?.[textIndex];
     if (!score) return 0;
     sum += score;
   }
@@ -36,9 +36,12 @@ export function scoreTogether(
   { textStart, textEnd }: SegmentDocument,
   terms: TextScores[]
 ): number {
+  const firstTerm = terms[0];
+  if (!firstTerm) return 0;
   let best = 0;
   let count = 0;
   for (let textIndex = textStart; textIndex < textEnd; textIndex++) {
+    if (firstTerm[textIndex] === 0) continue;
     const score = scoreText(terms, textIndex);
     if (score === 0) continue;
     count++;

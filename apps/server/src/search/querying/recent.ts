@@ -2,6 +2,9 @@ import { onlyRow, type Transaction } from '../../db/database';
 import { FILTERS_SQL } from './filters';
 import type { Matches, PageOptions } from './matches';
 
+/** The predicate of the partial index `conversations_by_recency`. */
+const BY_RECENCY_SQL = `created_at > '-infinity'`;
+
 export async function listRecent(
   tx: Transaction,
   { filters, after, limit }: PageOptions
@@ -10,6 +13,7 @@ export async function listRecent(
     tx.query<{ id: string; createdAt: Date }>(
       `SELECT id, created_at AS "createdAt" FROM conversations
        WHERE ${FILTERS_SQL} AND ($5::timestamptz IS NULL OR (created_at, id) < ($5, $6))
+         AND ${BY_RECENCY_SQL}
        ORDER BY created_at DESC, id DESC LIMIT $7`,
       [...filters, after && new Date(after.createdAt), after?.id, limit]
     ),

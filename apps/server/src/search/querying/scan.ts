@@ -1,5 +1,4 @@
 import type { QueryWord } from '@aforesaid/text';
-import { stringify as stringifyUuid } from 'uuid';
 import { onlyRow, type Transaction } from '../../db/database';
 import { getWordRange } from '../format/dictionary';
 import type { PostingRange } from '../format/postings';
@@ -39,7 +38,7 @@ const HEADER = { isExactOffset: 16, lengthOffset: 17, byteLength: 21 };
 function unpackRanges(bytes: Buffer, includeSuccessors: boolean): Map<string, PostingRange[]> {
   const rangesBySegment = new Map<string, PostingRange[]>();
   for (let offset = 0; offset < bytes.length;) {
-    const segmentId = stringifyUuid(bytes, offset);
+    const segmentId = bytes.toString('hex', offset, offset + HEADER.isExactOffset);
     const startsWithExactWord = bytes[offset + HEADER.isExactOffset] === 1;
     const length = bytes.readInt32BE(offset + HEADER.lengthOffset);
     const start = offset + HEADER.byteLength;

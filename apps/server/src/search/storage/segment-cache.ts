@@ -13,6 +13,8 @@ export type DocumentAttributes = [
 /** What filtering and ranking need to know of a conversation. */
 export interface SegmentDocument {
   id: string;
+  /** Its index in the segment. */
+  index: number;
   /** Milliseconds since the Unix epoch. */
   createdAt: number;
   source: Source;
@@ -23,9 +25,11 @@ export interface SegmentDocument {
 }
 
 export interface Segment {
+  /** A UUID without its dashes. */
   id: string;
   documents: SegmentDocument[];
-  textCount: number;
+  /** The index in `documents` of each text. */
+  documentIndexes: Uint8Array;
 }
 
 interface SegmentRow {
@@ -33,6 +37,8 @@ interface SegmentRow {
   conversationIds: string[];
   attributes: DocumentAttributes[];
 }
+
+export const SEGMENT_ID_SQL = `replace(id::text, '-', '') AS id`;
 
 const MAX_CACHED_DOCUMENTS = 200_000;
 
@@ -49,6 +55,7 @@ function parseSegment({ id, conversationIds, attributes }: SegmentRow): Segment 
     textCount += documentTextCount;
     return {
       id: conversationIds[index] ?? '',
+      index,
       createdAt,
       source,
       model,
@@ -56,7 +63,10 @@ function parseSegment({ id, conversationIds, attributes }: SegmentRow): Segment 
       textEnd: textCount,
     };
   });
-  return { id, documents, textCount };
+  const documentIndexes = new Uint8Array(textCount);
+  for (const { index, textStart, textEnd } of documents)
+    documentIndexes.fill(index, textStart, textEnd);
+  return { id, documents, documentIndexes };
 }
 
 /** `ids` must come from rows that `tx` has read, which is what authorizes a cache hit. */
@@ -71,7 +81,7 @@ export async function loadSegments(tx: Transaction, ids: Iterable<string>): Prom
   if (uncachedIds.length === 0) return segments;
 
   const { rows } = await tx.query<SegmentRow>(
-    `SELECT id, to_json(conversation_ids) AS "conversationIds", attributes
+    `SELECT ${SEGMENT_ID_SQL}, to_json(conversation_ids) AS "conversationIds", attributes
      FROM search_segments WHERE id = ANY ($1)`,
     [uncachedIds]
   );
