@@ -3,7 +3,10 @@ import type { Source } from '@aforesaid/contract';
 import { Piscina } from 'piscina';
 import type { IdentifiedText, SegmentIndex } from './indexing/index-conversations';
 
-/** Larger segments make a search read fewer rows, and an update or delete re-index more text. */
+/**
+ * Larger segments make a search read fewer rows, and an update or delete rewrite more.
+ * A document's index in its segment must fit one byte.
+ */
 export const SEGMENT_LIMITS = { conversationCount: 50, textLength: 2_000_000 };
 
 export interface IndexableConversation {
@@ -33,12 +36,16 @@ const pool = new Piscina<IdentifiedText[], SegmentIndex>({
   idleTimeout: 60_000,
 });
 
+export function getTextLength({ messages }: IndexableConversation): number {
+  return messages.reduce((sum, { content }) => sum + content.length, 0);
+}
+
 /** A segment never mixes imports, so deleting an import drops whole segments by cascade. */
 function planSegments(conversations: IndexableConversation[]): SegmentPlan[] {
   const plans: SegmentPlan[] = [];
   for (const conversation of conversations) {
-    const { importId, messages } = conversation;
-    const textLength = messages.reduce((sum, { content }) => sum + content.length, 0);
+    const { importId } = conversation;
+    const textLength = getTextLength(conversation);
     const openPlan = plans.find(
       plan =>
         plan.importId === importId &&

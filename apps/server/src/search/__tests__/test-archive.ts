@@ -35,7 +35,10 @@ export class TestArchive {
     return archive;
   }
 
-  async saveConversations(conversations: TestConversation[]): Promise<void> {
+  async saveConversations(
+    conversations: TestConversation[],
+    batchSize: number = LIMITS.batchConversations
+  ): Promise<void> {
     const updatedAt = new Date(Date.UTC(2026, 11, 1, 0, 0, ++this.revision)).toISOString();
     for (const source of SOURCES) {
       const inputs = conversations
@@ -57,7 +60,7 @@ export class TestArchive {
       while (inputs.length > 0) {
         await this.sendRequest('POST', `/imports/${id}/batches`, {
           batchId: randomUUID(),
-          conversations: inputs.splice(0, LIMITS.batchConversations),
+          conversations: inputs.splice(0, batchSize),
         });
       }
     }

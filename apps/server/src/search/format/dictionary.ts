@@ -5,11 +5,16 @@ const SHARD_COUNT = 32;
 export const SHARD_KEY_LENGTH = 2;
 const MAX_CHARACTER = '\u{10ffff}';
 
-/** FNV-1a followed by MurmurHash3's finalizer, as 30 bits. Stored rows depend on it. */
-export function hashText(text: string): number {
+/**
+ * Hashes the first `length` code points of `text` to 30 bits, by FNV-1a and MurmurHash3's
+ * finalizer. Stored rows depend on it.
+ */
+export function hashPrefix(text: string, length: number): number {
   let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  for (let index = 0, count = 0; index < text.length && count < length; count++) {
+    const codePoint = text.codePointAt(index) ?? 0;
+    hash = Math.imul(hash ^ codePoint, 0x01000193);
+    index += codePoint > 0xffff ? 2 : 1;
   }
   hash = Math.imul(hash ^ (hash >>> 16), 0x85ebca6b);
   hash = Math.imul(hash ^ (hash >>> 13), 0xc2b2ae35);
@@ -17,7 +22,7 @@ export function hashText(text: string): number {
 }
 
 export function getShard(word: string): number {
-  return hashText(leading(word, SHARD_KEY_LENGTH)) % SHARD_COUNT;
+  return hashPrefix(word, SHARD_KEY_LENGTH) % SHARD_COUNT;
 }
 
 /** A one-character prefix spans every shard, so it has a dictionary entry of its own: "k*". */

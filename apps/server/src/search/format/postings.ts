@@ -60,11 +60,10 @@ export interface PostingRange {
 /** A score for each text of a segment. Zero means no match. */
 export type TextScores = Uint16Array;
 
-/** Visits each posting whose successor filter has `successorMask`. A text may be visited again. */
+/** Visits each posting, with its offset in `range.bytes`. Several lists may have the same text. */
 export function readPostings(
   range: PostingRange,
-  successorMask: number,
-  visit: (textIndex: number, score: number) => void
+  visit: (textIndex: number, score: number, offset: number) => void
 ): void {
   const { bytes, start, end } = range;
   let penalty = range.startsWithExactWord ? 0 : COMPLETION_PENALTY;
@@ -76,12 +75,12 @@ export function readPostings(
       textIndex = -1;
       continue;
     }
-    const filter = successorMask === 0 ? 0 : bytes.readUInt16LE(end + offset - start);
+    const postingOffset = offset;
     for (let shift = 0, byte = 0x80; byte > 0x7f; shift += 7) {
       byte = bytes[offset++] ?? 0;
       textIndex += (byte & 0x7f) << shift;
     }
     const score = (bytes[offset++] ?? 0) - penalty;
-    if ((filter & successorMask) === successorMask) visit(textIndex, Math.max(score, 1));
+    visit(textIndex, Math.max(score, 1), postingOffset);
   }
 }

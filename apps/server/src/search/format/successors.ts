@@ -1,5 +1,5 @@
-import { leading, type QueryWord } from '@aforesaid/text';
-import { hashText } from './dictionary';
+import type { QueryWord } from '@aforesaid/text';
+import { hashPrefix } from './dictionary';
 
 /*
  * Each posting has a 16-bit Bloom filter of the words that follow its word in that text. It rules
@@ -9,7 +9,7 @@ const FILTER_BITS = 16;
 const HEAD_LENGTH = 3;
 
 function getPrefixBit(word: string, length: number): number {
-  return 1 << ((hashText(leading(word, length)) >>> (4 * length)) % FILTER_BITS);
+  return 1 << ((hashPrefix(word, length) >>> (4 * length)) % FILTER_BITS);
 }
 
 /** The bits that `word` sets in the filter of the word before it. */

@@ -61,10 +61,9 @@ export function buildBlocks(vocabulary: Vocabulary): BlockRow[] {
   });
 
   const buffers = { postings: Buffer.alloc(byteLength), successors: Buffer.alloc(byteLength) };
-  for (const posting of vocabulary.postings) {
-    const { wordId } = posting;
+  vocabulary.postings.forEach((wordId, posting) => {
     writeOffsets[wordId] = writePosting(buffers, writeOffsets[wordId] ?? 0, posting);
-  }
+  });
 
   return slices.map(({ shard, words, offsets, start, end }) => ({
     shard,

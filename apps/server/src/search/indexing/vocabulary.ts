@@ -1,11 +1,7 @@
 import { getInitialEntry } from '../format/dictionary';
-import {
-  computeImpact,
-  getPostingByteLength,
-  LIST_TERMINATOR_BYTES,
-  type Posting,
-} from '../format/postings';
+import { computeImpact, getPostingByteLength, LIST_TERMINATOR_BYTES } from '../format/postings';
 import { getSuccessorMask } from '../format/successors';
+import { PostingLog } from './posting-log';
 
 export interface Word {
   /** Counts from 0 within the segment. */
@@ -21,14 +17,10 @@ export interface Word {
   successorFilter: number;
 }
 
-export interface WordPosting extends Posting {
-  wordId: number;
-}
-
 /** Collects one segment's words and postings, a text at a time. */
 export class Vocabulary {
   readonly words = new Map<string, Word>();
-  readonly postings: WordPosting[] = [];
+  readonly postings = new PostingLog();
   private textIndex = 0;
   private textWords: Word[] = [];
   private position = -1;
@@ -59,7 +51,7 @@ export class Vocabulary {
     for (const word of this.textWords) {
       const gap = this.textIndex - word.lastTextIndex;
       const impact = computeImpact(word.occurrences, this.position + 1);
-      this.postings.push({ wordId: word.id, gap, impact, successorFilter: word.successorFilter });
+      this.postings.append(word.id, { gap, impact, successorFilter: word.successorFilter });
       word.byteLength += getPostingByteLength(gap);
       word.lastTextIndex = this.textIndex;
       word.occurrences = 0;

@@ -70,13 +70,17 @@ function applyLookup(
   // A phrase scores the sum of its words, in the texts that contain all of them.
   const earlierScores = scoresByTerm.get(term);
   const isMatched = new Uint8Array(segment.documents.length);
-  const recordScore = (textIndex: number, score: number): void => {
-    const earlierScore = earlierScores?.[textIndex] ?? 0;
-    if (earlierScores && earlierScore === 0) return;
-    scores[textIndex] = Math.max(scores[textIndex] ?? 0, earlierScore + score);
-    isMatched[documentIndexes[textIndex] ?? 0] = 1;
-  };
-  for (const range of ranges) readPostings(range, successorMask, recordScore);
+  for (const range of ranges) {
+    const { bytes, start, end } = range;
+    readPostings(range, (textIndex, score, offset) => {
+      const earlierScore = earlierScores?.[textIndex] ?? 0;
+      if (earlierScores && earlierScore === 0) return;
+      const filter = successorMask === 0 ? 0 : bytes.readUInt16LE(end + offset - start);
+      if ((filter & successorMask) !== successorMask) return;
+      scores[textIndex] = Math.max(scores[textIndex] ?? 0, earlierScore + score);
+      isMatched[documentIndexes[textIndex] ?? 0] = 1;
+    });
+  }
   scoresByTerm.set(term, scores);
   return { segment, documents: documents.filter(({ index }) => isMatched[index]), scoresByTerm };
 }

@@ -8,6 +8,7 @@ export type DocumentAttributes = [
   source: Source,
   model: string | null,
   textCount: number,
+  textLength: number,
 ];
 
 /** What filtering and ranking need to know of a conversation. */
@@ -32,7 +33,7 @@ export interface Segment {
   documentIndexes: Uint8Array;
 }
 
-interface SegmentRow {
+export interface SegmentRow {
   id: string;
   conversationIds: string[];
   attributes: DocumentAttributes[];
@@ -48,7 +49,7 @@ const cache = new LRUCache<string, Segment>({
   sizeCalculation: segment => segment.documents.length,
 });
 
-function parseSegment({ id, conversationIds, attributes }: SegmentRow): Segment {
+export function parseSegment({ id, conversationIds, attributes }: SegmentRow): Segment {
   let textCount = 0;
   const documents = attributes.map(([createdAt, source, model, documentTextCount], index) => {
     const textStart = textCount;

@@ -1,9 +1,9 @@
 import { TOKENIZER_VERSION } from '@aforesaid/text';
-import pLimit from 'p-limit';
 import { lockNames } from '../../conversations/lock-names';
 import { readConversations } from '../../conversations/read';
 import type { Transaction } from '../../db/database';
 import { buildSegments, SEGMENT_LIMITS, type BuiltSegment } from '../indexer';
+import { shrinkSegment } from './shrink-segment';
 import {
   insertSegments,
   listConversationIds,
@@ -13,8 +13,7 @@ import {
 
 /** An import's segments that are less than half full are merged when there are this many. */
 const MERGE_THRESHOLD = 8;
-/** Bounds the memory of a transaction that rebuilds many segments. */
-const REBUILD_CONCURRENCY = 3;
+const SEGMENTS_PER_REINDEX_STEP = 3;
 
 interface SegmentMembers {
   id: string;
@@ -58,16 +57,12 @@ async function findSegmentsToMerge(tx: Transaction, importId: string): Promise<S
 }
 
 /** Replaces `segments` with new ones, built from the stored content of their conversations. */
-async function rebuildSegments(
-  tx: Transaction,
-  segments: SegmentMembers[],
-  omittedIds = new Set<string>()
-): Promise<void> {
-  const keptIds = segments
-    .flatMap(segment => segment.conversationIds)
-    .filter(id => !omittedIds.has(id));
+async function rebuildSegments(tx: Transaction, segments: SegmentMembers[]): Promise<void> {
   const [conversations, deleted] = await Promise.all([
-    readConversations(tx, keptIds),
+    readConversations(
+      tx,
+      segments.flatMap(segment => segment.conversationIds)
+    ),
     tx.query<{ version: number }>(
       'DELETE FROM search_segments WHERE id = ANY ($1) RETURNING tokenizer_version AS version',
       [segments.map(({ id }) => id)]
@@ -80,12 +75,10 @@ async function rebuildSegments(
 
 /** Call after deleting conversations. Cascades from an import or an account need no call. */
 export async function removeFromIndex(tx: Transaction, conversationIds: string[]): Promise<void> {
-  const omittedIds = new Set(conversationIds.map(id => id.toLowerCase()));
-  const segments = await lockSegments(tx, () => findSegmentsContaining(tx, conversationIds));
-  const limit = pLimit(REBUILD_CONCURRENCY);
-  await Promise.all(
-    segments.map(segment => limit(() => rebuildSegments(tx, [segment], omittedIds)))
-  );
+  const removedIds = new Set(conversationIds.map(id => id.toLowerCase()));
+  for (const { id } of await lockSegments(tx, () => findSegmentsContaining(tx, conversationIds))) {
+    await shrinkSegment(tx, id, removedIds);
+  }
 }
 
 /** Call after inserting or updating conversations, with the segments built from them. */
@@ -121,7 +114,7 @@ export async function findOutdatedSegments(tx: Transaction): Promise<SegmentMemb
   const { rows } = await tx.query<SegmentMembers>({
     name: 'search-outdated-segments',
     text: `SELECT id, conversation_ids AS "conversationIds" FROM search_segments
-           WHERE tokenizer_version < ${TOKENIZER_VERSION} LIMIT ${REBUILD_CONCURRENCY}`,
+           WHERE tokenizer_version < ${TOKENIZER_VERSION} LIMIT ${SEGMENTS_PER_REINDEX_STEP}`,
   });
   return rows;
 }

@@ -1,7 +1,7 @@
 import { TOKENIZER_VERSION } from '@aforesaid/text';
 import { v7 as createId } from 'uuid';
 import type { Transaction } from '../../db/database';
-import type { BuiltSegment } from '../indexer';
+import { getTextLength, type BuiltSegment } from '../indexer';
 import type { DocumentAttributes } from './segment-cache';
 
 /** Each column is sent as lines of text, which costs both sides less than an array literal. */
@@ -29,28 +29,27 @@ const INSERT_PASSAGES_SQL = `
   SELECT (SELECT current_subject()), id::uuid, ordinal::int, part::int, start::int, vector::tsvector
   FROM ${SPLIT_COLUMNS_SQL} AS line (id, ordinal, part, start, vector)`;
 
-async function insertSegment(
+export interface SegmentRecord {
+  importId: string;
+  tokenizerVersion: number;
+  conversationIds: string[];
+  attributes: DocumentAttributes[];
+}
+
+export async function insertSegmentRows(
   tx: Transaction,
-  segment: BuiltSegment,
-  tokenizerVersion: number
+  { importId, tokenizerVersion, conversationIds, attributes }: SegmentRecord,
+  blocks: BlockRow[]
 ): Promise<void> {
-  const { importId, textLength, conversations, blocks } = segment;
   const segmentId = createId();
-  const attributes = conversations.map(
-    ({ createdAt, source, model, messages }): DocumentAttributes => [
-      Date.parse(createdAt),
-      source,
-      model,
-      messages.length + 1,
-    ]
-  );
+  const textLength = attributes.reduce((sum, [, , , , length]) => sum + length, 0);
   await Promise.all([
     tx.query(INSERT_SEGMENT_SQL, [
       segmentId,
       importId,
       tokenizerVersion,
       textLength,
-      conversations.map(({ id }) => id),
+      conversationIds,
       JSON.stringify(attributes),
     ]),
     tx.query(INSERT_BLOCKS_SQL, [
@@ -60,12 +59,34 @@ async function insertSegment(
   ]);
 }
 
+function toSegmentRecord(
+  { importId, conversations }: BuiltSegment,
+  tokenizerVersion: number
+): SegmentRecord {
+  return {
+    importId,
+    tokenizerVersion,
+    conversationIds: conversations.map(({ id }) => id),
+    attributes: conversations.map(conversation => [
+      Date.parse(conversation.createdAt),
+      conversation.source,
+      conversation.model,
+      conversation.messages.length + 1,
+      getTextLength(conversation),
+    ]),
+  };
+}
+
 export async function insertSegments(
   tx: Transaction,
   segments: BuiltSegment[],
   tokenizerVersion = TOKENIZER_VERSION
 ): Promise<void> {
-  await Promise.all(segments.map(segment => insertSegment(tx, segment, tokenizerVersion)));
+  await Promise.all(
+    segments.map(segment =>
+      insertSegmentRows(tx, toSegmentRecord(segment, tokenizerVersion), segment.blocks)
+    )
+  );
 }
 
 export function listConversationIds(segments: BuiltSegment[]): string[] {

@@ -1,0 +1,66 @@
+import { LIST_TERMINATOR_BYTES, readPostings, writePosting } from '../format/postings';
+import type { BlockRow } from './blocks';
+
+export const REMOVED_TEXT = -1;
+
+export interface StoredBlock {
+  shard: number;
+  words: string[];
+  offsets: number[];
+  /** The postings, followed by the successor filters. */
+  bytes: Buffer;
+}
+
+/**
+ * Renumbers a block's texts by `newTextIndexes`. It drops the postings of removed texts and the
+ * words that have none left, and returns undefined if that is every word.
+ */
+export function remapBlock(
+  { shard, words, offsets, bytes }: StoredBlock,
+  newTextIndexes: Int32Array
+): BlockRow | undefined {
+  const byteLength = bytes.length / 2;
+  const buffers = { postings: Buffer.alloc(byteLength), successors: Buffer.alloc(byteLength) };
+  let writeOffset = 0;
+  let lastTextIndex = -1;
+
+  function copyPosting(oldTextIndex: number, impact: number, readOffset: number): void {
+    const textIndex = newTextIndexes[oldTextIndex] ?? REMOVED_TEXT;
+    if (textIndex === REMOVED_TEXT) return;
+    const successorFilter = bytes.readUInt16LE(byteLength + readOffset);
+    writeOffset = writePosting(buffers, writeOffset, {
+      gap: textIndex - lastTextIndex,
+      impact,
+      successorFilter,
+    });
+    lastTextIndex = textIndex;
+  }
+
+  const keptWords: string[] = [];
+  const keptOffsets = [0];
+  words.forEach((word, index) => {
+    lastTextIndex = -1;
+    readPostings(
+      {
+        bytes,
+        start: offsets[index] ?? 0,
+        end: offsets[index + 1] ?? 0,
+        startsWithExactWord: true,
+      },
+      copyPosting
+    );
+    if (lastTextIndex < 0) return;
+    writeOffset += LIST_TERMINATOR_BYTES;
+    keptWords.push(word);
+    keptOffsets.push(writeOffset);
+  });
+
+  if (keptWords.length === 0) return undefined;
+  return {
+    shard,
+    words: keptWords.join(' '),
+    offsets: `{${keptOffsets.join()}}`,
+    postings: buffers.postings.toString('base64', 0, writeOffset),
+    successors: buffers.successors.toString('base64', 0, writeOffset),
+  };
+}
