@@ -41,7 +41,7 @@ async function* readEntries(file: ExportFile): AsyncGenerator<ActivityRecord | R
   }
 }
 
-/** A chat's turns are scattered through the log, so all records are read before any is converted. */
+/** A chat's turns are scattered through the log, so all records are read before any chat is complete. */
 export async function planGemini(files: ExportFile[], { pace }: OpenedExport): Promise<ExportPlan> {
   const outcomes: ReadOutcome[] = [];
   const logs: ActivityRecord[][] = [];
@@ -61,7 +61,7 @@ export async function planGemini(files: ExportFile[], { pace }: OpenedExport): P
   const canvasesById = groupCanvases(canvases);
 
   async function* readOutcomes(): AsyncGenerator<ReadOutcome> {
-    for (const [id, chatTurns] of turnsById) yield await convertChat(id, chatTurns, pace);
+    for (const [id, chatTurns] of turnsById) yield convertChat(id, chatTurns);
     for (const [id, versions] of canvasesById) yield convertCanvas(id, versions);
     yield* outcomes;
   }

@@ -30,7 +30,7 @@ function systemPrompt(record: Fields): string {
 /** A chat has no id but its file's name. Its folder is left out, because moving it changes that. */
 export function readLmStudioChat(record: Fields, path: string): ReadOutcome | undefined {
   if (!isLmStudioChat(record, path)) return undefined;
-  const stem = baseName(path).replace(/(\.conversation)?\.json$/, '');
+  const stem = baseName(path).replace(/(\.conversation)?\.json$/i, '');
   const turns = asFieldsList(record.messages);
   const createdAt = toIsoTime(record.createdAt) ?? toIsoTime(stem);
   const times = [

@@ -50,6 +50,10 @@ describe('turns', () => {
     await fc.assert(property, { seed: 1, numRuns: 50 });
   });
 
+  it('normalizes CRLF and CR in a prompt', async () => {
+    expect(await readContents([buildTurn('a\r\nb\rc', 0)])).toEqual([['a\nb\nc', 'Answer']]);
+  });
+
   it('ignores chat links and dates that a turn quotes', async () => {
     const quotes = ['https://gemini.google.com/app/b2', 'Jul 26, 2025, 1:56:37 AM CEST'];
     const answers = [`<p>See<br>${quotes.join('<br>')}<br></p>`];
@@ -83,6 +87,11 @@ describe('turns', () => {
     { prompt: '', overrides: {}, expected: '[Attachment]' },
   ])('describes an upload as $expected', async ({ prompt, overrides, expected }) => {
     expect(await readContents([buildTurn(prompt, 0, overrides)])).toEqual([[expected, 'Answer']]);
+  });
+
+  it('represents any other answer without text by a placeholder', async () => {
+    const turn = buildTurn('Animate', 0, { answers: ['<p><video src="1.mp4"></video></p>'] });
+    expect(await readContents([turn])).toEqual([['Animate', '[Generated media]']]);
   });
 
   it('leaves the Gem subtitle out of the prompt', async () => {

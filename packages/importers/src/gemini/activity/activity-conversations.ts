@@ -5,39 +5,27 @@ import {
   isWebAddress,
   paragraphs,
   toIsoTime,
-  type Pace,
 } from '../../core';
 import type { ReadOutcome } from '../../export-plan';
-import { htmlToMarkdown } from '../html/html-to-markdown';
-import type { ActivityRecord } from './activity-record';
 import type { Canvas, Turn } from './classify-records';
 
-/** For a recording or picture that no note names. */
-function wordlessPrompt({ storedFiles, answerHtml }: ActivityRecord): string {
-  const uploads = storedFiles.filter(name => !answerHtml.includes(name));
-  return attachmentNames(uploads) || '[Attachment]';
-}
-
 function formatPrompt({ prompt, record }: Turn): string {
-  const uploads = record.notes.filter(({ url }) => url && !isWebAddress(url));
-  if (uploads.length === 0) return prompt || wordlessPrompt(record);
-  const names = attachmentNames(uploads.map(({ text }) => text.replace(/^\s*-\s/, '')));
-  return paragraphs([prompt, names]) || wordlessPrompt(record);
+  const displayNames = record.notes
+    .filter(({ url }) => url && !isWebAddress(url))
+    .map(({ text }) => text.replace(/^\s*-\s/, ''));
+  const text =
+    displayNames.length > 0 ? paragraphs([prompt, attachmentNames(displayNames)]) : prompt;
+  // A voice or image prompt can have neither text nor a subtitle that names its file.
+  return text || attachmentNames(record.uploadNames) || '[Attachment]';
 }
 
-/** Awaits `pace` for each turn, because converting a long chat's HTML would block the UI thread. */
-export async function convertChat(
-  externalId: string,
-  turns: Turn[],
-  pace: Pace
-): Promise<ReadOutcome> {
+export function convertChat(externalId: string, turns: Turn[]): ReadOutcome {
   const messages: MessageInput[] = [];
   for (const turn of turns) {
-    await pace();
     const createdAt = toIsoTime(turn.record.second);
     messages.push(
       { role: 'user', content: formatPrompt(turn), createdAt },
-      { role: 'assistant', content: htmlToMarkdown(turn.record.answerHtml), createdAt }
+      { role: 'assistant', content: turn.record.answer, createdAt }
     );
   }
   return finishConversation({ externalId, messages });

@@ -1,3 +1,5 @@
+import { htmlToMarkdown } from '../html/html-to-markdown';
+
 /** A line under a record's title: a file's name, a count, or a Canvas document. */
 export interface Note {
   text: string;
@@ -11,13 +13,13 @@ export interface ActivityRecord {
   /** A label in the account's language, and the whole prompt. */
   title: string;
   notes: Note[];
-  /** Uploads and generated media, by the names that Takeout gave their files. */
-  storedFiles: string[];
+  /** The names that Takeout gave the user's uploaded files. */
+  uploadNames: string[];
   /** Whole epoch seconds, since HTML has no finer time. Null if the date can't be read. */
   second: number | null;
   writtenDate: string;
-  /** Regenerated answers follow one another: HTML doesn't show where each ends. */
-  answerHtml: string;
+  /** Markdown. Regenerated answers are concatenated, because HTML does not delimit them. */
+  answer: string;
   chatIds: string[];
 }
 
@@ -39,6 +41,17 @@ export function namesGemini(text: string): boolean {
   return /Gemini|\bBard\b/.test(text);
 }
 
-export function withLineFeeds(text: string): string {
-  return text.replaceAll('\r\n', '\n');
+export function normalizeNewlines(text: string): string {
+  return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
+}
+
+/** In V8 a substring references its parent, so retaining one would retain a whole chunk of the file. */
+export function copyString(text: string): string {
+  return ` ${text}`.slice(1);
+}
+
+/** Converts `answerHtml` to Markdown, or to a placeholder if it has tags but no text. */
+export function convertAnswer(answerHtml: string): string {
+  if (answerHtml === '') return '';
+  return copyString(htmlToMarkdown(answerHtml)) || '[Generated media]';
 }

@@ -32,8 +32,8 @@ function asCanvas(record: ActivityRecord): Canvas | undefined {
 }
 
 /** A record with an answer or a chat link is a turn, even if its label is unknown. */
-function hasTurnContent({ answerHtml, chatIds, title }: ActivityRecord): boolean {
-  if (answerHtml) return true;
+function hasTurnContent({ answer, chatIds, title }: ActivityRecord): boolean {
+  if (answer) return true;
   const label = title.trim();
   return chatIds.length > 0 && !isLabelledEvent(label) && labelledCanvas(label) === undefined;
 }

@@ -2,9 +2,11 @@ import { htmlAttribute } from '../../core';
 import { looksLikeDate, readWrittenDate } from '../dates/written-date';
 import { htmlToText } from '../html/scan-html';
 import {
+  convertAnswer,
+  copyString,
   extractChatIds,
   namesGemini,
-  withLineFeeds,
+  normalizeNewlines,
   type ActivityRecord,
   type Note,
 } from './activity-record';
@@ -39,7 +41,7 @@ function parseLine(html: string): Note {
 /** Prompts can quote dates, so the record's own is the last date line before the answer. */
 function splitBody(body: string): Body {
   const markupIndex = ANSWER_MARKUP.exec(body)?.index ?? body.length;
-  const htmlLines = body.slice(0, markupIndex).split(LINE_BREAK);
+  const htmlLines = copyString(body.slice(0, markupIndex)).split(LINE_BREAK);
   const lines = htmlLines.map(parseLine);
   const dateIndex = lines.findLastIndex(
     (line, index) => index > 0 && looksLikeDate(line.text.trim())
@@ -81,11 +83,11 @@ function notesStart(lines: Note[], answerHtml: string): number {
 }
 
 export function readHtmlRecord(cell: string): ActivityRecord {
-  const [header = '', body = '', ...otherCells] = withLineFeeds(cell).split(CONTENT_CELL);
+  const [header = '', body = '', ...otherCells] = normalizeNewlines(cell).split(CONTENT_CELL);
   const caption = otherCells.pop() ?? '';
   const { lines, writtenDate, answerHtml } = splitBody(body);
   const titleLineCount = notesStart(lines, answerHtml);
-  const chatIds = extractChatIds(caption);
+  const chatIds = extractChatIds(caption).map(copyString);
   return {
     isGemini: chatIds.length > 0 || namesGemini(header) || namesGemini(caption),
     title: lines
@@ -93,10 +95,10 @@ export function readHtmlRecord(cell: string): ActivityRecord {
       .map(line => line.text)
       .join('\n'),
     notes: lines.slice(titleLineCount),
-    storedFiles: otherCells.flatMap(extractFileNames),
+    uploadNames: otherCells.flatMap(extractFileNames).map(copyString),
     second: readWrittenDate(writtenDate),
     writtenDate,
-    answerHtml,
+    answer: convertAnswer(answerHtml),
     chatIds,
   };
 }

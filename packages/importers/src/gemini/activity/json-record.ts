@@ -1,5 +1,11 @@
 import { asFieldsList, asList, asText, hasText, toMillis, type Fields } from '../../core';
-import { extractChatIds, namesGemini, withLineFeeds, type ActivityRecord } from './activity-record';
+import {
+  convertAnswer,
+  extractChatIds,
+  namesGemini,
+  normalizeNewlines,
+  type ActivityRecord,
+} from './activity-record';
 
 export function readJsonRecord(fields: Fields): ActivityRecord {
   const products = [fields.header, ...asList(fields.products), ...asList(fields.activityControls)]
@@ -12,18 +18,21 @@ export function readJsonRecord(fields: Fields): ActivityRecord {
   const answers = asFieldsList(fields.safeHtmlItem)
     .map(item => item.html)
     .filter(hasText);
+  const answerHtml = normalizeNewlines(answers.join('<br>'));
+  const fileNames = [fields.imageFile, ...asList(fields.attachedFiles)].filter(hasText);
   const millis = toMillis(fields.time);
   return {
     isGemini: chatIds.length > 0 || (products ? namesGemini(products) : answers.length > 0),
-    title: withLineFeeds(asText(fields.title)),
+    title: normalizeNewlines(asText(fields.title)),
     notes: asFieldsList(fields.subtitles).map(({ name, url }) => ({
-      text: withLineFeeds(asText(name)),
+      text: normalizeNewlines(asText(name)),
       url: asText(url),
     })),
-    storedFiles: [fields.imageFile, ...asList(fields.attachedFiles)].filter(hasText),
+    // Generated media are listed with the uploads, but the answer refers to them.
+    uploadNames: fileNames.filter(name => !answerHtml.includes(name)),
     second: millis === undefined ? null : Math.floor(millis / 1000),
     writtenDate: asText(fields.time),
-    answerHtml: withLineFeeds(answers.join('<br>')),
+    answer: convertAnswer(answerHtml),
     chatIds,
   };
 }
