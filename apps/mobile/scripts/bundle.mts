@@ -17,9 +17,12 @@ const REPOSITORY = path.resolve(APP, '../..');
 const OUTPUT = path.join(APP, 'dist');
 const TOOLING = /^(dev|test|bench)[/\\]|^(apps|packages)[/\\].*__tests__/;
 
-const HERMESC_BY_SYSTEM: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
+const HOST = `${process.platform}-${process.arch}`;
+const HERMESC_BY_HOST: Partial<Record<string, string>> = {
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'linux-x64': 'linux64-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
 };
 
 const require = createRequire(import.meta.url);
@@ -56,31 +59,37 @@ async function checkHoldsNoTooling(sourceMap: string): Promise<void> {
   if (tooling.length > 0) throw new Error(`A release bundle holds ${tooling.join(', ')}.`);
 }
 
-/** The same two steps, with the same flags, as Gradle's and Xcode's release builds. */
-async function bundle(platform: PhonePlatform): Promise<void> {
-  const output = path.join(OUTPUT, platform);
+/** Compiles `bundleFile` to Hermes bytecode and returns a summary to print. */
+async function compileBytecode(bundleFile: string): Promise<string> {
+  const binary = HERMESC_BY_HOST[HOST];
+  if (!binary) return `hermesc skipped (hermes-compiler has no binary for ${HOST})`;
+
+  const hermesc = path.join(folderOf('hermes-compiler'), 'hermesc', binary);
+  const bytecodeFile = `${bundleFile}.hbc`;
+  await run(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecodeFile, bundleFile]);
+  const { size } = await stat(bytecodeFile);
+  return `${(size / 2 ** 20).toFixed(1)} MB of bytecode`;
+}
+
+/** Runs Metro and hermesc with the flags of Gradle's and Xcode's release builds. */
+async function buildBundle(platform: PhonePlatform): Promise<void> {
+  const bundleFile = path.join(OUTPUT, `${platform}.js`);
   await reactNative('bundle', {
     platform,
     dev: 'false',
     minify: 'false',
     'entry-file': 'index.js',
-    'bundle-output': `${output}.js`,
-    'sourcemap-output': `${output}.js.map`,
+    'bundle-output': bundleFile,
+    'sourcemap-output': `${bundleFile}.map`,
   });
-  await checkHoldsNoTooling(`${output}.js.map`);
-
-  const binary = HERMESC_BY_SYSTEM[process.platform] ?? 'linux64-bin/hermesc';
-  const hermesc = path.join(folderOf('hermes-compiler'), 'hermesc', binary);
-  await run(hermesc, ['-O', '-w', '-emit-binary', '-out', `${output}.hbc`, `${output}.js`]);
-
-  const { size } = await stat(`${output}.hbc`);
-  console.log(`${platform}: ${(size / 2 ** 20).toFixed(1)} MB of bytecode, nothing from dev/`);
+  await checkHoldsNoTooling(`${bundleFile}.map`);
+  console.log(`${platform}: nothing from dev/, ${await compileBytecode(bundleFile)}`);
 }
 
 await rm(OUTPUT, { recursive: true, force: true });
 await mkdir(OUTPUT);
 
-const steps = [checkAutolinking(), generateNativeInterfaces(), ...PLATFORMS.map(bundle)];
+const steps = [checkAutolinking(), generateNativeInterfaces(), ...PLATFORMS.map(buildBundle)];
 for (const outcome of await Promise.allSettled(steps)) {
   if (outcome.status === 'rejected') {
     console.error(outcome.reason.message);
