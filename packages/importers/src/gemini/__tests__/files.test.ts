@@ -61,16 +61,21 @@ describe('locating files in a zip', () => {
     expect(conversations.map(({ messages }) => messages.length)).toEqual([4]);
   });
 
-  it('keeps the answered copy of a turn that two activity files share', async () => {
-    const conversations = await readZip({
-      [`${ACTIVITY_DIRECTORY}/MyActivity.html`]: serializeHtml([{ ...RECORDS[0]!, answers: [] }]),
-      [`${ACTIVITY_DIRECTORY}/MyActivity.json`]: serializeJson(RECORDS),
-    });
+  it.each(['a', 'z'])(
+    'keeps the answer of a turn that is unanswered in directory %s',
+    async directory => {
+      const conversations = await readZip({
+        [`${directory}/${ACTIVITY_DIRECTORY}/MyActivity.html`]: serializeHtml([
+          { ...RECORDS[0]!, answers: [] },
+        ]),
+        [`m/${ACTIVITY_DIRECTORY}/MyActivity.json`]: serializeJson(RECORDS),
+      });
 
-    expect(conversations).toMatchObject([
-      { messages: [{ content: 'Mine' }, { content: 'Answer' }] },
-    ]);
-  });
+      expect(conversations).toMatchObject([
+        { messages: [{ content: 'Mine' }, { content: 'Answer' }] },
+      ]);
+    }
+  );
 
   it('reads activity and Workspace files of one Takeout', async () => {
     const conversations = await readZip({

@@ -1,32 +1,47 @@
 import { LIMITS } from '@aforesaid/contract';
 import { CUT_SHORT, DAMAGED, DamagedExport } from '../../core';
 
-const CELL_START = /<div\s+class="outer-cell/g;
-/** Enough of a piece's end to hold a cell's start that is cut in two. */
-const OVERLAP = 128;
+const CELL_START = /<div\s+class="outer-cell/;
+const MAX_CELL_START_LENGTH = 128;
 const MAX_CELL_LENGTH = 2 * LIMITS.conversationBytes;
 const PAGE_END = /<\/body>|<\/html>|<\/div>\s*<\/div>\s*$/;
 
-/** Splits a My Activity page, as it streams by, into the markup of each record. */
-export async function* splitCells(page: AsyncIterable<string>): AsyncGenerator<string> {
-  let cell: string | undefined;
-  let unscanned = '';
-  for await (const piece of page) {
-    const text = unscanned + piece;
-    let from = 0;
-    for (const start of text.matchAll(CELL_START)) {
-      if (cell !== undefined) yield cell + text.slice(from, start.index);
-      cell = '';
-      from = start.index + start[0].length;
+/**
+ * Re-splits `chunks` before a `<`, so that no boundary falls inside a `CELL_START` match. Only the
+ * text around each boundary is concatenated, which avoids copying whole chunks.
+ */
+async function* alignChunksToTags(chunks: AsyncIterable<string>): AsyncGenerator<string> {
+  let remainder = '';
+  for await (const chunk of chunks) {
+    const firstTagIndex = chunk.indexOf('<');
+    if (firstTagIndex !== -1) {
+      const lastTagIndex = chunk.lastIndexOf('<');
+      yield remainder + chunk.slice(0, firstTagIndex);
+      yield chunk.slice(firstTagIndex, lastTagIndex);
+      remainder = chunk.slice(lastTagIndex);
+    } else if (remainder.length < MAX_CELL_START_LENGTH) {
+      remainder += chunk;
+    } else {
+      yield remainder;
+      remainder = chunk;
     }
-    const scannedEnd = Math.max(from, text.length - OVERLAP);
-    unscanned = text.slice(scannedEnd);
-    if (cell === undefined) continue;
-    cell += text.slice(from, scannedEnd);
-    if (cell.length > MAX_CELL_LENGTH) throw new DamagedExport(DAMAGED);
+  }
+  yield remainder;
+}
+
+/** Splits a streamed My Activity page into the markup of each record. */
+export async function* splitCells(chunks: AsyncIterable<string>): AsyncGenerator<string> {
+  let cell: string | undefined;
+  for await (const chunk of alignChunksToTags(chunks)) {
+    const [continuation = '', ...nextCells] = chunk.split(CELL_START);
+    if (cell !== undefined) cell += continuation;
+    if (cell !== undefined && cell.length > MAX_CELL_LENGTH) throw new DamagedExport(DAMAGED);
+    for (const nextCell of nextCells) {
+      if (cell !== undefined) yield cell;
+      cell = nextCell;
+    }
   }
   if (cell === undefined) return;
-  cell += unscanned;
   if (!PAGE_END.test(cell)) throw new DamagedExport(CUT_SHORT);
   yield cell;
 }

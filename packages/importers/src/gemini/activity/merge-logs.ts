@@ -23,7 +23,7 @@ export async function mergeLogs(logs: ActivityRecord[][], pace: Pace): Promise<A
       const occurrence = (occurrenceCounts.get(key) ?? 0) + 1;
       occurrenceCounts.set(key, occurrence);
       const uniqueKey = `${key} ${occurrence}`;
-      if (!mergedRecords.get(uniqueKey)?.answerHtml) mergedRecords.set(uniqueKey, record);
+      if (!mergedRecords.get(uniqueKey)?.answer) mergedRecords.set(uniqueKey, record);
     }
   }
   return [...mergedRecords.values()];
