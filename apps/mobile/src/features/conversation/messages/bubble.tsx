@@ -11,13 +11,22 @@ interface BubbleProps {
   ref: Ref<View>;
   row: PieceRow;
   isOutlined: boolean;
+  /** The content has its own frame, so the bubble adds only the outline. */
+  isFrameless: boolean;
   children: ReactNode;
 }
 
 /** A message's bubble, or one slice of it: the rows of a long message join up into one shape. */
-export function Bubble({ ref, row, isOutlined, children }: BubbleProps): ReactElement {
+export function Bubble({ ref, row, isOutlined, isFrameless, children }: BubbleProps): ReactElement {
   const styles = useStyles();
   const { type, isFirst, isLast } = row;
+  const frameStyle = [
+    styles.slice,
+    styles[type],
+    isFirst && styles.top,
+    isLast && styles.bottom,
+    !(isFirst && isLast) && styles.wide,
+  ];
   return (
     <View
       ref={ref}
@@ -25,11 +34,7 @@ export function Bubble({ ref, row, isOutlined, children }: BubbleProps): ReactEl
       aria-label={SPEAKERS[type]}
       testID={isOutlined ? 'matched-message' : undefined}
       style={[
-        styles.slice,
-        styles[type],
-        isFirst && styles.top,
-        isLast && styles.bottom,
-        !(isFirst && isLast) && styles.wide,
+        isFrameless ? styles.frameless : frameStyle,
         isOutlined && (type === 'prompt' ? styles.outlinedPrompt : styles.outlined),
       ]}
     >
@@ -67,6 +72,12 @@ const useStyles = makeStyles(colors => ({
   },
   answer: { backgroundColor: colors.raised, borderColor: colors.raised },
   aside: { backgroundColor: colors.surface, borderColor: colors.raised },
+  frameless: {
+    marginVertical: 6,
+    borderWidth: OUTLINE,
+    borderRadius: RADIUS.code + OUTLINE,
+    borderColor: 'transparent',
+  },
   wide: { width: '100%' },
   outlined: { borderColor: colors.primary },
   outlinedPrompt: { borderColor: colors.text },

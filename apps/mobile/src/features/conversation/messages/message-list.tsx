@@ -1,7 +1,7 @@
 import type { Query } from '@aforesaid/text';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH, GUTTER } from '../../../ui';
 import type { Match } from '../matches/find-matches';
 import { useFollowMatch } from '../matches/use-follow-match';
@@ -14,6 +14,8 @@ import { useOpenMessages } from './use-open-messages';
 
 /** Leaves the end of the message before the match in view. */
 const INITIAL_VIEW_OFFSET = 140;
+/** On Android, touching selectable text focuses it, which would scroll the list. */
+const PLATFORM_PROPS = Platform.select({ android: { scrollsChildToFocus: false } });
 
 interface MessageListProps {
   messages: MessageRows[];
@@ -92,8 +94,7 @@ export function MessageList({
       onItemSizeChanged={follower.realign}
       onScroll={recordScroll}
       onUserScroll={follower.release}
-      // On Android, touching selectable text focuses it, which would scroll the list.
-      scrollsChildToFocus={false}
+      {...PLATFORM_PROPS}
     />
   );
 }

@@ -25,6 +25,7 @@ export const PieceView = memo(function PieceView(props: PieceViewProps): ReactEl
   const frame = useRef<View>(null);
   const { blocks, matches } = useMemo(() => readPiece(row, query), [row, query]);
   const matchHere = match?.rowKey === row.key ? match : null;
+  const isOnlyCode = row.isFirst && row.isLast && blocks.length === 1 && blocks[0]?.type === 'code';
 
   const reveal = useMemo(() => {
     if (!matchHere) return null;
@@ -34,7 +35,12 @@ export const PieceView = memo(function PieceView(props: PieceViewProps): ReactEl
   }, [matchHere, onMatchRendered]);
 
   return (
-    <Bubble ref={frame} row={row} isOutlined={match !== null}>
+    <Bubble
+      ref={frame}
+      row={row}
+      isOutlined={match !== null}
+      isFrameless={row.type === 'aside' && isOnlyCode}
+    >
       <InkContext value={row.type === 'prompt' ? PROMPT_INK : PLAIN_INK}>
         <RevealContext value={reveal}>
           <CurrentMarkContext value={matchHere?.mark ?? null}>
