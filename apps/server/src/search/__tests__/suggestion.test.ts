@@ -14,7 +14,7 @@ describe('a spelling suggestion', () => {
   beforeAll(async () => {
     archive = await TestArchive.create(server, [
       CLUSTER,
-      { title: 'Letter', contents: ['Greetings from home'] },
+      { title: 'Letter', contents: ['Greetings from home'], createdAt: '2026-01-01T00:00:00Z' },
     ]);
   });
 
@@ -35,6 +35,7 @@ describe('a spelling suggestion', () => {
     ['the query has matches', { q: 'kubernetes' }],
     ['no stored word is similar', { q: 'xylophone' }],
     ['the corrected query has no matches', { q: 'greetings kubernets' }],
+    ['only the filters exclude the matches', { q: 'form', to: '2026-02-01' }],
     ['the filters exclude the corrected match', { q: 'kubernets', from: '2026-04-01' }],
   ])('is null when %s', async (_name, request) => {
     expect((await archive.fetchPage(request)).suggestion).toBeNull();

@@ -8,7 +8,7 @@ import {
   type Segment,
   type SegmentDocument,
 } from '../storage/segment-cache';
-import { createFilterPredicate, type Filters } from './filters';
+import { createFilterPredicate, isFiltered, type Filters } from './filters';
 import { scanWord } from './scan';
 
 /** A conversation that contains every required word. Its phrases are not yet verified. */
@@ -59,16 +59,16 @@ function planLookups(terms: Term[]): Lookup[] {
     .sort((a, b) => estimateRarity(b) - estimateRarity(a));
 }
 
-/** Records the lookup's scores in the zeroed array `scores`, and keeps the documents with any. */
+/** Records the lookup's scores in `scoresByTerm`, and keeps the documents that have any. */
 function applyLookup(
   { segment, documents, scoresByTerm }: SegmentCandidates,
   { term, successorMask }: Lookup,
-  ranges: PostingRange[],
-  scores: TextScores
+  ranges: PostingRange[]
 ): SegmentCandidates {
   const { documentIndexes } = segment;
   // A phrase scores the sum of its words, in the texts that contain all of them.
   const earlierScores = scoresByTerm.get(term);
+  const scores = new Uint16Array(documentIndexes.length);
   const isMatched = new Uint8Array(segment.documents.length);
   for (const range of ranges) {
     const { bytes, start, end } = range;
@@ -85,37 +85,16 @@ function applyLookup(
   return { segment, documents: documents.filter(({ index }) => isMatched[index]), scoresByTerm };
 }
 
-function narrowGroups(
-  groups: SegmentCandidates[],
-  lookup: Lookup,
-  rangesBySegment: Map<string, PostingRange[]>
-): SegmentCandidates[] {
-  // One allocation costs far less than a typed array for each segment.
-  const allScores = new Uint16Array(
-    groups.reduce((sum, { segment }) => sum + segment.documentIndexes.length, 0)
-  );
-  let offset = 0;
-  return groups
-    .map(group => {
-      const { id, documentIndexes } = group.segment;
-      const scores = allScores.subarray(offset, offset + documentIndexes.length);
-      offset += scores.length;
-      return applyLookup(group, lookup, rangesBySegment.get(id) ?? [], scores);
-    })
-    .filter(hasDocuments);
-}
-
 async function loadFiltered(
   tx: Transaction,
   segmentIds: Iterable<string>,
   filters: Filters
 ): Promise<SegmentCandidates[]> {
   const passesFilters = createFilterPredicate(filters);
-  const isFiltered = filters.some(filter => filter !== null);
   return (await loadSegments(tx, segmentIds))
     .map(segment => ({
       segment,
-      documents: isFiltered ? segment.documents.filter(passesFilters) : segment.documents,
+      documents: isFiltered(filters) ? segment.documents.filter(passesFilters) : segment.documents,
       scoresByTerm: new Map(),
     }))
     .filter(hasDocuments);
@@ -136,7 +115,9 @@ async function findContaining(
       segmentIds: groups?.map(({ segment }) => segment.id),
     });
     groups ??= await loadFiltered(tx, ranges.keys(), filters);
-    groups = narrowGroups(groups, lookup, ranges);
+    groups = groups
+      .map(group => applyLookup(group, lookup, ranges.get(group.segment.id) ?? []))
+      .filter(hasDocuments);
   }
   if (groups) return groups;
 

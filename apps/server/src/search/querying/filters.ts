@@ -12,6 +12,8 @@ export type Filters = [
 
 export const NO_FILTERS: Filters = [null, null, null, null];
 
+export const isFiltered = (filters: Filters): boolean => filters.some(filter => filter !== null);
+
 /** A condition on `conversations`, which takes a query's first four values. */
 export const FILTERS_SQL = `
   ($1::text[] IS NULL OR source = ANY ($1))

@@ -8,13 +8,12 @@ const MIN_LENGTH_FOR_TWO_EDITS = 7;
 /** The letters of one alphabet share an aligned range of this many code points. */
 const ALPHABET_RANGE = 128;
 
-// Words with more than $5 characters that the typed word ($4) lacks cannot be within $5 edits.
 const SAME_PREFIX_SQL = `
   SELECT word FROM (
     SELECT unnest(words[width_bucket($2, words) + 1:width_bucket($3, words)]) AS word
     FROM search_blocks WHERE shard = $1 AND last_word > $2 AND first_word <= $3 AND ${BY_WORD_SQL}
   ) AS entry
-  WHERE abs(length(word) - length($4)) <= $5 AND length(translate(word, $4, '')) <= $5
+  WHERE word LIKE ANY ($4) AND abs(length(word) - length($5)) <= $6
   GROUP BY word ORDER BY count(*) DESC, word`;
 
 const EXISTING_WORDS_SQL = `
@@ -25,6 +24,22 @@ const EXISTING_WORDS_SQL = `
       AND words[width_bucket(word, words)] = word
     LIMIT 1
   )`;
+
+/**
+ * LIKE patterns for `maxDistance + 1` substrings of `word` after its shard key. They are one
+ * character apart, so no edit changes two, and every near word contains at least one.
+ */
+function buildSubstringPatterns(word: string, maxDistance: number): string[] {
+  const characters = [...word].slice(SHARD_KEY_LENGTH);
+  const stride = (characters.length + 1) / (maxDistance + 1);
+  return Array.from({ length: maxDistance + 1 }, (_, index) => {
+    const substring = characters.slice(
+      Math.round(index * stride),
+      Math.round((index + 1) * stride) - 1
+    );
+    return `%${substring.join('')}%`;
+  });
+}
 
 function listAlphabet(word: string): string[] {
   const start = Math.floor((word.codePointAt(0) ?? 0) / ALPHABET_RANGE) * ALPHABET_RANGE;
@@ -57,7 +72,12 @@ export async function findNearWords(tx: Transaction, typed: string): Promise<str
       .filter(({ distance }) => distance > 0 && distance <= maxDistance);
 
   const prefixRange = getWordRange({ text: leading(typed, SHARD_KEY_LENGTH), prefix: true });
-  const nearWords = await queryNearWords(SAME_PREFIX_SQL, [...prefixRange, typed, maxDistance]);
+  const nearWords = await queryNearWords(SAME_PREFIX_SQL, [
+    ...prefixRange,
+    buildSubstringPatterns(typed, maxDistance),
+    typed,
+    maxDistance,
+  ]);
   // A typo in the shard key moves a word to any shard, which takes one lookup per variant.
   if (!nearWords.some(({ distance }) => distance === 1)) {
     const variants = listPrefixEdits(typed);
