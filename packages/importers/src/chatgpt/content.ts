@@ -4,7 +4,6 @@ import {
   asList,
   asText,
   attachmentNames,
-  baseName,
   fenced,
   FILE_PLACEHOLDER,
   firstText,

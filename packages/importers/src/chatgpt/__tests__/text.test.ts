@@ -189,6 +189,13 @@ describe('layout tags', () => {
     ['<math block value="2\\\\pi"/>', '\\[\n2\\pi\n\\]'],
   ])('converts %j to Markdown', (text, expected) => expect(cleanAnswer(text)).toBe(expected));
 
+  it("keeps code whose fences share a line with a document's tags", () => {
+    const code = lines('```jsx', '<icon name="a"/>', '```');
+    expect(cleanAnswer(`<WritingBlock id="1">${code}</WritingBlock>\n\nRun it.`)).toBe(
+      `${code}\n\nRun it.`
+    );
+  });
+
   it('keeps the HTML inside a document', () => {
     const html = '<title>Shop</title>\n<table><tr><td><button>Buy</button></td></tr></table>';
     expect(cleanAnswer(`<WritingBlock id="1">${html}</WritingBlock>`)).toBe(html);

@@ -21,6 +21,7 @@ interface ScanResult {
 const MARKUP_START = codeOr(/<(\/?)([A-Za-z][\w.-]*)|\{([#@/:](?:each|if|else|body|const)\b)?/);
 const ATTRIBUTE = /\s+([\w:-]+)(?:=(?:"([^"]*)"|'([^']*)'|(\{)|[\w.%#-]+))?/y;
 const TAG_END = /\s*(\/?)>/y;
+const OPENING_FENCE = /(`{3,})[\w+#.-]*\r?\n/y;
 const BRACE_OR_STRING = /[{}]|"[^"\\\n]*(?:\\.[^"\\\n]*)*"?/g;
 
 export const isTag = (token: Token): token is Tag => 'name' in token;
@@ -69,9 +70,20 @@ function scanTag(text: string, start: number, name: string, isClosing: boolean):
   return { token: { type, source: text.slice(start, end), name, attributes, expressions }, end };
 }
 
-function findCodeBlockEnd(text: string, start: number): number {
-  const end = text.indexOf('</CodeBlock>', start);
-  return end === -1 ? text.length : end;
+/**
+ * The index after the code that directly follows an opening tag, or `start` if there is none. Such
+ * code is a CodeBlock's content, or has its opening fence on the tag's own line.
+ */
+function skipLeadingCode(text: string, start: number, tagName: string): number {
+  if (tagName === 'CodeBlock') {
+    const closingTagIndex = text.indexOf('</CodeBlock>', start);
+    return closingTagIndex === -1 ? text.length : closingTagIndex;
+  }
+  const fence = matchFrom(OPENING_FENCE, text, start)?.[1];
+  if (!fence) return start;
+  const closingLine = `\n${fence}`;
+  const closingLineIndex = text.indexOf(closingLine, start);
+  return closingLineIndex === -1 ? text.length : closingLineIndex + closingLine.length;
 }
 
 /** Splits Markdown at its JSX-like tags. Joining the tokens' sources gives `text` again. */
@@ -87,7 +99,7 @@ export function tokenizeLayout(text: string): Token[] {
     const { token, end } = name
       ? scanTag(text, match.index, name, slash === '/')
       : scanTemplate(text, match.index);
-    index = token?.type === 'open' && name === 'CodeBlock' ? findCodeBlockEnd(text, end) : end;
+    index = token?.type === 'open' ? skipLeadingCode(text, end, token.name) : end;
     if (!token) continue;
     tokens.push({ type: 'text', source: text.slice(textStart, match.index) }, token);
     textStart = end;
