@@ -81,6 +81,12 @@ it('refuses an archive that has lost a part or a line', async () => {
   }
 });
 
+it('refuses a manifest whose list of parts is invalid', async () => {
+  const manifest = { format: ARCHIVE_FORMAT, version: ARCHIVE_VERSION, parts: 7 };
+  const { advice } = await refusalOf('aforesaid', await zipped({ [ARCHIVE_MANIFEST]: manifest }));
+  expect(advice).toContain('damaged');
+});
+
 it('explains a newer archive, an empty one, a loose part and the wrong card', async () => {
   const newer = await zipped(archive([], ARCHIVE_VERSION + 1));
   expect((await refusalOf('aforesaid', newer)).message).toContain('newer Aforesaid');

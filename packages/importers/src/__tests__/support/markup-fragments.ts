@@ -1,0 +1,27 @@
+/** Openers, closers and separators of every markup that an importer parses inside a message. */
+export const MARKUP_FRAGMENTS = [
+  ...['\ue200cite', '\ue200entity', '\ue200genui', '\ue202', '\ue201', '【', '†', '】', 'oaicite:'],
+  ...[':::writing{', '\n:::\n', '<box gap={3}>', '</box>', '<table-row>', '<Blockquote>'],
+  ...['<WritingBlock id="1">', '<CodeBlock language="a">', '{#each ', '<math value="', '/>'],
+  ...['<antArtifact title="a">', '<antThinking>', '<think>', '</think>', '<details type="'],
+  ...['<pre>', '<li>', '<table>', '<div class="outer-cell', '<br>', '<a href="', '&#x'],
+  ...[
+    '```',
+    '`',
+    '{',
+    '}',
+    '[',
+    ']',
+    '(',
+    '"',
+    '\\',
+    '<',
+    '>',
+    '_',
+    ' ',
+    '\n',
+    '\0',
+    '\ud83d',
+    'a',
+  ],
+];
