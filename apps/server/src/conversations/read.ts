@@ -44,10 +44,10 @@ export async function readConversations(tx: Transaction, ids: string[]): Promise
     const times = { createdAt: createdAt.toISOString(), updatedAt: updatedAt.toISOString() };
     byId.set(row.id, { ...row, ...times, messages: [] });
   }
-  for (const { conversationId, createdAt, ...row } of messages.rows) {
-    byId
-      .get(conversationId)
-      ?.messages.push({ ...row, createdAt: createdAt?.toISOString() ?? null });
+  // No object spread: V8 would allocate a hidden class per message, which inflates a download.
+  for (const { conversationId, role, kind, content, model, createdAt } of messages.rows) {
+    const message = { role, kind, content, model, createdAt: createdAt?.toISOString() ?? null };
+    byId.get(conversationId)?.messages.push(message);
   }
   return [...byId.values()];
 }

@@ -1,3 +1,4 @@
+import { promisify } from 'node:util';
 import pg from 'pg';
 import { timedOut, unauthorized, unavailable } from '../http/errors';
 
@@ -26,25 +27,34 @@ function explain(error: unknown): unknown {
 // A lost connection also rejects its queries. Without a listener it would end the process.
 const ignoreError = (): void => {};
 
-/** Work that outlives its transaction must not reach the connection's next user. */
-async function lend<T>(client: pg.PoolClient, work: Work<T>): Promise<T> {
-  let isOver = false;
+/** Replaces a stack that leads to the socket with the async stack of the awaiting code. */
+function rethrowWithCallerStack(error: Error): never {
+  Error.captureStackTrace(error);
+  throw error;
+}
+
+/** Runs `work` with a handle that throws afterwards, when `client` may serve another user. */
+async function runWork<T>(client: pg.PoolClient, work: Work<T>): Promise<T> {
+  // pg's promise API retains every query's parameters and rows until a full garbage collection,
+  // because V8 allocates its internal callback in the old generation. The callback API does not.
+  const sendQuery = promisify(client.query.bind(client)) as Transaction['query'];
+  let isFinished = false;
   try {
     return await work({
-      query(query, values) {
-        if (isOver) throw new Error('The transaction is over.');
-        return client.query(query, values);
+      query<Row extends pg.QueryResultRow>(...parameters: Parameters<Transaction['query']>) {
+        if (isFinished) throw new Error('query() was called after the transaction ended.');
+        return sendQuery<Row>(...parameters).catch(rethrowWithCallerStack);
       },
     });
   } finally {
-    isOver = true;
+    isFinished = true;
   }
 }
 
 async function commit<T>(client: pg.PoolClient, opening: string, work: Work<T>): Promise<T> {
   // The work's first query follows the opening down the wire without waiting for its reply. If the
   // opening fails, the transaction is aborted and PostgreSQL refuses whatever follows.
-  const [opened, worked] = await Promise.allSettled([client.query(opening), lend(client, work)]);
+  const [opened, worked] = await Promise.allSettled([client.query(opening), runWork(client, work)]);
   if (opened.status === 'rejected') throw opened.reason;
   if (worked.status === 'rejected') throw worked.reason;
 

@@ -36,7 +36,8 @@ export function archiveFileName(now: Date): string {
 async function* toLines(conversations: Conversations): AsyncGenerator<Line, undefined> {
   for await (const conversation of conversations) {
     const text = toArchiveLine(conversation);
-    yield { source: conversation.source, text, bytes: Buffer.byteLength(text) };
+    // Not Buffer.byteLength: this module also runs in a browser.
+    yield { source: conversation.source, text, bytes: new TextEncoder().encode(text).length };
   }
 }
 

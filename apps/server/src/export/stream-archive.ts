@@ -1,11 +1,10 @@
 import { finished, type Writable } from 'node:stream';
 import { ReadableStream as NodeReadableStream } from 'node:stream/web';
-import ZipStream from 'zip-stream';
 import type { Transaction } from '../db/database';
 import type { Services } from '../services';
 import { archiveFiles } from './archive-files';
 import { openSnapshot } from './snapshot';
-import { fillZip } from './zip';
+import { CoalescingZipStream, fillZip } from './zip';
 
 /** How long a download may wait for its turn. Once begun, it takes as long as its reader does. */
 export const DOWNLOAD_WAIT_MS = 120_000;
@@ -19,7 +18,7 @@ export function streamArchive(
   userId: string,
   response: Writable
 ): Promise<ReadableStream> {
-  const zip = new ZipStream();
+  const zip = new CoalescingZipStream();
   const reading = new AbortController();
   finished(response, () => {
     reading.abort();

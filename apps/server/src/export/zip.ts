@@ -1,6 +1,40 @@
-import { Readable } from 'node:stream';
-import type ZipStream from 'zip-stream';
+import { Readable, type TransformCallback } from 'node:stream';
+import ZipStream from 'zip-stream';
 import type { ArchiveFile } from './archive-files';
+
+const CHUNKS_PER_BLOCK = 1000;
+
+/**
+ * zip-stream writes the central directory synchronously, as about 20 Buffers per entry. Queued,
+ * they take over 20 times the directory's size, so this concatenates them as they are written.
+ */
+export class CoalescingZipStream extends ZipStream {
+  private isCoalescing = false;
+  private readonly chunks: Buffer[] = [];
+  private readonly blocks: Buffer[] = [];
+
+  override finalize(): void {
+    // Waits for earlier writes, because the directory would otherwise be queued behind them.
+    this.write(Buffer.alloc(0), error => {
+      if (error) return;
+      this.isCoalescing = true;
+      super.finalize();
+    });
+  }
+
+  override _transform(chunk: Buffer, _encoding: string, callback: TransformCallback): void {
+    if (!this.isCoalescing) return callback(null, chunk);
+    this.chunks.push(chunk);
+    if (this.chunks.length === CHUNKS_PER_BLOCK) {
+      this.blocks.push(Buffer.concat(this.chunks.splice(0)));
+    }
+    callback();
+  }
+
+  override _flush(callback: TransformCallback): void {
+    callback(null, Buffer.concat([...this.blocks, ...this.chunks]));
+  }
+}
 
 function addFile(zip: ZipStream, { path, modifiedAt, content }: ArchiveFile): Promise<void> {
   return new Promise((resolve, reject) => {

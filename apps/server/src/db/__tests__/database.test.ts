@@ -44,9 +44,9 @@ describe('a transaction', () => {
     await expect(server.db.asUser(userId, work)).rejects.toThrow('failed query was ignored');
   });
 
-  it("can't be used once it is over, when its connection may be another user's", async () => {
+  it("throws on a query after it has ended, when its connection may be another user's", async () => {
     const leaked = await server.db.asUser(userId, async tx => tx);
-    expect(() => leaked.query('SELECT')).toThrow('transaction is over');
+    expect(() => leaked.query('SELECT')).toThrow('after the transaction ended');
   });
 
   it('reports a slow statement as a timeout', async () => {
