@@ -2,6 +2,7 @@ import { TOKENIZER_VERSION } from '@aforesaid/text';
 import { v7 as createId } from 'uuid';
 import type { Transaction } from '../../db/database';
 import { getTextLength, type BuiltSegment } from '../indexer';
+import type { BlockRow } from '../indexing/blocks';
 import type { DocumentAttributes } from './segment-cache';
 
 /** Each column is sent as lines of text, which costs both sides less than an array literal. */
