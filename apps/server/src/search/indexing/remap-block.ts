@@ -5,7 +5,8 @@ export const REMOVED_TEXT = -1;
 
 export interface StoredBlock {
   shard: number;
-  words: string[];
+  /** Separated by spaces. */
+  words: string;
   offsets: number[];
   /** The postings, followed by the successor filters. */
   bytes: Buffer;
@@ -38,7 +39,7 @@ export function remapBlock(
 
   const keptWords: string[] = [];
   const keptOffsets = [0];
-  words.forEach((word, index) => {
+  words.split(' ').forEach((word, index) => {
     lastTextIndex = -1;
     readPostings(
       {

@@ -146,10 +146,11 @@ export async function findCandidates(
     const getScores = (term: Term): TextScores => scoresByTerm.get(term) ?? NO_SCORES;
     const required = query.required.map(getScores);
     const excluded = query.excluded.map(getScores);
-    for (const document of documents) {
-      if (excludedWords.some(term => hasScore(document, getScores(term)))) continue;
-      candidates.push({ document, required, excluded });
+    let remaining = documents;
+    for (const scores of excludedWords.map(getScores)) {
+      remaining = remaining.filter(document => !hasScore(document, scores));
     }
+    for (const document of remaining) candidates.push({ document, required, excluded });
   }
   return candidates;
 }

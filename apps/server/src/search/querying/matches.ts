@@ -91,11 +91,11 @@ export async function findMatches(
       batch.map(({ candidate }) => candidate),
       query
     );
-    for (const { candidate, ...rank } of batch) {
+    for (const { candidate, together, score, createdAt, id } of batch) {
       const { document, required } = candidate;
       const isTogether = scoreTogether(document, required) > 0;
-      if (verified.has(candidate) && rank.together === isTogether && matches.length < limit) {
-        matches.push({ ...rank, ...pickMessage(document, required) });
+      if (verified.has(candidate) && together === isTogether && matches.length < limit) {
+        matches.push({ together, score, createdAt, id, ...pickMessage(document, required) });
       }
     }
     lastVerified = batch.at(-1);

@@ -8,9 +8,10 @@ const SELECT_SEGMENT_SQL = `
          conversation_ids AS "conversationIds", attributes
   FROM search_segments WHERE id = $1`;
 
-// JSON arrays parse much faster than PostgreSQL's array literals.
+// Both arrays are converted, because array literals are slow to parse.
 const SELECT_BLOCKS_SQL = `
-  SELECT shard, to_json(words) AS words, to_json(offsets) AS offsets, postings || successors AS bytes
+  SELECT shard, array_to_string(words, ' ') AS words, to_json(offsets) AS offsets,
+         postings || successors AS bytes
   FROM search_blocks WHERE segment_id = $1`;
 
 /** Replaces a segment with a copy that lacks the conversations in `removedIds`. */
