@@ -11,6 +11,7 @@ import {
   getResult,
   importFile,
   openTab,
+  pickDate,
   readDeviceStorage,
   readResultTitles,
 } from './browser/support';
@@ -121,12 +122,8 @@ test('5. Combined filters', async ({ product }) => {
 
   await getButton(page, 'Source').click();
   await page.getByRole('checkbox', { name: 'Claude' }).click();
-  await getButton(page, /^From/).click();
-  await page.getByTestId('btn-month').click();
-  await getButton(page, 'March').last().click();
-  await getButton(page, '1').click();
-  await getButton(page, /^To/).click();
-  await getButton(page, '31').click();
+  await pickDate(page, 'From', `${year}-03-01`);
+  await pickDate(page, 'To', `${year}-03-31`);
   await getButton(page, 'Apply').click();
 
   await expect

@@ -6,6 +6,7 @@ import { ALL_TITLES, openSearch } from './support/small-archive';
 import {
   getButton,
   getCheckbox,
+  pickDate,
   readDeviceStorage,
   readResultTitles,
   recordSearchRequests,
@@ -82,15 +83,8 @@ test.for([
     const page = await openSearch(product, { timeZone });
 
     await getButton(page, 'Date range').click();
-    await getButton(page, /^From/).click();
-    await getButton(page, /^\d{4}$/).click();
-    while (!(await getButton(page, '2025').count())) await getButton(page, 'Prev').click();
-    await getButton(page, '2025').click();
-    await page.getByTestId('btn-month').click();
-    await getButton(page, 'March').last().click();
-    await getButton(page, '1').click();
-    await getButton(page, /^To/).click();
-    await getButton(page, '31').click();
+    await pickDate(page, 'From', '2025-03-01');
+    await pickDate(page, 'To', '2025-03-31');
     await getButton(page, 'Apply').click();
 
     await getButton(page, 'Date range: Mar 2025').waitFor();
@@ -116,7 +110,7 @@ test.for(['light', 'dark'] as const)(
     expect(await findSeriousViolations(page)).toEqual([]);
 
     await getButton(page, /^From/).click();
-    await page.getByTestId('btn-month').waitFor();
+    await page.getByTestId('calendar-month').waitFor();
     expect(await findSeriousViolations(page)).toEqual([]);
   }
 );

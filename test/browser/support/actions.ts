@@ -1,3 +1,4 @@
+import { DateTime } from 'luxon';
 import type { Page } from 'playwright-core';
 import type { TestFile } from '../../fixtures';
 import { getButton, getCard } from './locators';
@@ -37,4 +38,20 @@ export async function createKey(page: Page, label: string) {
   await page.getByRole('textbox', { name: 'Label' }).fill(label);
   await clickDialogButton(page, 'Create key');
   return clickCopyButton(page, 'Copy key');
+}
+
+/** Sets one end of the date range in the open Filters sheet. `isoDate` is YYYY-MM-DD. */
+export async function pickDate(page: Page, rangeEnd: 'From' | 'To', isoDate: string) {
+  await getButton(page, new RegExp(`^${rangeEnd}`)).click();
+  const options = { locale: 'en-US' };
+  const targetDate = DateTime.fromISO(isoDate, options);
+  const monthLabel = await page.getByTestId('calendar-month').innerText();
+  const visibleMonth = DateTime.fromFormat(monthLabel, 'LLL y', options);
+
+  for (const unit of ['year', 'month'] as const) {
+    const difference = targetDate[unit] - visibleMonth[unit];
+    const arrow = getButton(page, `${difference < 0 ? 'Previous' : 'Next'} ${unit}`);
+    for (let step = 0; step < Math.abs(difference); step++) await arrow.click();
+  }
+  await getButton(page, new RegExp(`^${targetDate.toFormat('LLLL d, y')}`)).click();
 }

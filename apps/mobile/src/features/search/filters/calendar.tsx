@@ -1,81 +1,117 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { DateTime } from 'luxon';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import DatePicker, { type DateType } from 'react-native-ui-datepicker';
-import { Icon, makeStyles, RADIUS, TOUCH_TARGET, typography } from '../../../ui';
+import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import { DateTime, type DurationLike } from 'luxon';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { LOCALE } from '../../../lib/format';
+import { IconButton, makeStyles, RADIUS, Text, TOUCH_TARGET, Touchable } from '../../../ui';
 import { toDay } from './date-range';
 
-const WEEKDAYS_HEIGHT = 26;
-const HEIGHT = WEEKDAYS_HEIGHT + 6 * TOUCH_TARGET;
-
-const ARROWS = {
-  IconPrev: <Icon glyph={ChevronLeft} color="primary" />,
-  IconNext: <Icon glyph={ChevronRight} color="primary" />,
-};
+const WEEKDAY_NAMES = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
+/** Every month has the same row count, so the arrows don't move between presses. */
+const WEEK_COUNT = 6;
+/** At a larger scale, two digits don't fit a seventh of a small phone's width. */
+const MAX_FONT_SCALE = 1.6;
 
 interface CalendarProps {
-  /** YYYY-MM-DD. The calendar opens at this day, or else at today. */
+  /** The selected day as YYYY-MM-DD. Its month is shown first, or else the current month. */
   day: string | undefined;
   onPick(day: string): void;
 }
 
+/**
+ * A month grid on luxon. Pickers built on dayjs's timezone plugin fail on a phone outside UTC,
+ * because the plugin parses a date format that Hermes rejects.
+ */
 export function Calendar({ day, onPick }: CalendarProps): ReactElement {
-  // The picker jumps back to the month of `day` whenever it is given a new onChange.
-  const latestOnPick = useRef(onPick);
-  useEffect(() => {
-    latestOnPick.current = onPick;
-  });
-  const onChange = useCallback(({ date }: { date: DateType }) => {
-    if (date instanceof Date) latestOnPick.current(toDay(DateTime.fromJSDate(date)));
-  }, []);
+  const styles = useStyles();
+  const today = toDay(DateTime.now());
+  const [month, setMonth] = useState<DateTime>(() =>
+    DateTime.fromISO(day ?? today, { zone: 'utc', locale: LOCALE }).startOf('month')
+  );
+  const moveBy = (duration: DurationLike): void => setMonth(month.plus(duration));
+
+  function renderDay(date: DateTime): ReactElement {
+    const isoDate = toDay(date);
+    if (date.month !== month.month) return <View key={isoDate} style={styles.cell} />;
+
+    const isSelected = isoDate === day;
+    return (
+      <Touchable
+        key={isoDate}
+        aria-label={`${date.toFormat('LLLL d, y')}${isSelected ? ', selected' : ''}`}
+        onPress={() => onPick(isoDate)}
+        style={[styles.cell, isoDate === today && styles.today, isSelected && styles.selected]}
+      >
+        <Text color={isSelected ? 'onPrimary' : 'text'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {date.day}
+        </Text>
+      </Touchable>
+    );
+  }
 
   return (
-    <DatePicker
-      mode="single"
-      date={day}
-      onChange={onChange}
-      containerHeight={HEIGHT}
-      weekdaysHeight={WEEKDAYS_HEIGHT}
-      components={ARROWS}
-      styles={useStyles()}
-    />
+    <View>
+      <View style={styles.row}>
+        <IconButton
+          label="Previous year"
+          glyph={ChevronsLeft}
+          onPress={() => moveBy({ years: -1 })}
+        />
+        <IconButton
+          label="Previous month"
+          glyph={ChevronLeft}
+          onPress={() => moveBy({ months: -1 })}
+        />
+        <Text testID="calendar-month" aria-live="polite" variant="strong" style={styles.label}>
+          {month.toFormat('LLL y')}
+        </Text>
+        <IconButton label="Next month" glyph={ChevronRight} onPress={() => moveBy({ months: 1 })} />
+        <IconButton label="Next year" glyph={ChevronsRight} onPress={() => moveBy({ years: 1 })} />
+      </View>
+      <View aria-hidden style={[styles.row, styles.weekdays]}>
+        {WEEKDAY_NAMES.map(name => (
+          <Text
+            key={name}
+            variant="caption"
+            color="muted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.label}
+          >
+            {name}
+          </Text>
+        ))}
+      </View>
+      {listWeeks(month).map((week, weekIndex) => (
+        <View key={weekIndex} style={styles.row}>
+          {week.map(renderDay)}
+        </View>
+      ))}
+    </View>
   );
 }
 
-const useStyles = makeStyles(colors => {
-  const control = {
-    minWidth: TOUCH_TARGET,
+/** Returns WEEK_COUNT weeks, starting with the Sunday on or before `firstOfMonth`. */
+function listWeeks(firstOfMonth: DateTime): DateTime[][] {
+  const firstSunday = firstOfMonth.minus({ days: firstOfMonth.weekday % 7 });
+  return Array.from({ length: WEEK_COUNT }, (_week, weeks) =>
+    WEEKDAY_NAMES.map((_name, days) => firstSunday.plus({ weeks, days }))
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  weekdays: { paddingVertical: 5 },
+  label: { flex: 1, textAlign: 'center' },
+  cell: {
+    flex: 1,
+    minWidth: 0,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: 4,
     alignItems: 'center',
-    justifyContent: 'center',
-  } as const;
-  const cell = { borderRadius: RADIUS.card };
-  const label = { ...typography.body, color: colors.text };
-  const link = { ...typography.strong, color: colors.primary };
-  const chosen = { backgroundColor: colors.primary };
-  const chosenLabel = { ...typography.strong, color: colors.onPrimary };
-  return {
-    button_prev: control,
-    button_next: control,
-    month_selector: control,
-    month_selector_label: link,
-    year_selector: control,
-    year_selector_label: link,
-    weekday_label: { ...typography.caption, color: colors.muted },
-    day: cell,
-    day_label: label,
-    today: { backgroundColor: colors.raised },
-    selected: chosen,
-    selected_label: chosenLabel,
-    month: cell,
-    month_label: label,
-    selected_month: chosen,
-    selected_month_label: chosenLabel,
-    year: cell,
-    year_label: label,
-    active_year: chosen,
-    active_year_label: chosenLabel,
-  };
-});
+    borderRadius: RADIUS.card,
+  },
+  today: { backgroundColor: colors.raised },
+  selected: { backgroundColor: colors.primary },
+}));

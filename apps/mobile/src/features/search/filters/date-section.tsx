@@ -3,11 +3,10 @@ import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../lib/format';
-import { Button, Chip, Group, lazyScreen, Row, Section } from '../../../ui';
+import { Button, Chip, Group, Row, Section } from '../../../ui';
+import { Calendar } from './calendar';
 import { ChipRow } from './chip-row';
 import { datePresets, withEnd, type DateRange } from './date-range';
-
-const Calendar = lazyScreen(async () => (await import('./calendar')).Calendar);
 
 export type RangeEnd = keyof DateRange;
 
