@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { LIMITS, TIME_GROUP_ID_PREFIX } from '@aforesaid/contract';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import {
