@@ -45,13 +45,8 @@ export function normalizeNewlines(text: string): string {
   return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
 }
 
-/** In V8 a substring references its parent, so retaining one would retain a whole chunk of the file. */
-export function copyString(text: string): string {
-  return ` ${text}`.slice(1);
-}
-
 /** Converts `answerHtml` to Markdown, or to a placeholder if it has tags but no text. */
 export function convertAnswer(answerHtml: string): string {
   if (answerHtml === '') return '';
-  return copyString(htmlToMarkdown(answerHtml)) || '[Generated media]';
+  return htmlToMarkdown(answerHtml) || '[Generated media]';
 }

@@ -3,7 +3,6 @@ import { looksLikeDate, readWrittenDate } from '../dates/written-date';
 import { htmlToText } from '../html/scan-html';
 import {
   convertAnswer,
-  copyString,
   extractChatIds,
   namesGemini,
   normalizeNewlines,
@@ -41,7 +40,7 @@ function parseLine(html: string): Note {
 /** Prompts can quote dates, so the record's own is the last date line before the answer. */
 function splitBody(body: string): Body {
   const markupIndex = ANSWER_MARKUP.exec(body)?.index ?? body.length;
-  const htmlLines = copyString(body.slice(0, markupIndex)).split(LINE_BREAK);
+  const htmlLines = body.slice(0, markupIndex).split(LINE_BREAK);
   const lines = htmlLines.map(parseLine);
   const dateIndex = lines.findLastIndex(
     (line, index) => index > 0 && looksLikeDate(line.text.trim())
@@ -82,23 +81,31 @@ function notesStart(lines: Note[], answerHtml: string): number {
   return isGenerated.test(previous()) ? start - 1 : start;
 }
 
+/**
+ * In V8 a substring retains the whole chunk that it came from, at two bytes a character if any of
+ * the chunk needs them. `JSON.parse` allocates each string anew, at one byte where that is enough.
+ */
+function cloneRecord(record: ActivityRecord): ActivityRecord {
+  return JSON.parse(JSON.stringify(record));
+}
+
 export function readHtmlRecord(cell: string): ActivityRecord {
   const [header = '', body = '', ...otherCells] = normalizeNewlines(cell).split(CONTENT_CELL);
   const caption = otherCells.pop() ?? '';
   const { lines, writtenDate, answerHtml } = splitBody(body);
   const titleLineCount = notesStart(lines, answerHtml);
-  const chatIds = extractChatIds(caption).map(copyString);
-  return {
+  const chatIds = extractChatIds(caption);
+  return cloneRecord({
     isGemini: chatIds.length > 0 || namesGemini(header) || namesGemini(caption),
     title: lines
       .slice(0, titleLineCount)
       .map(line => line.text)
       .join('\n'),
     notes: lines.slice(titleLineCount),
-    uploadNames: otherCells.flatMap(extractFileNames).map(copyString),
+    uploadNames: otherCells.flatMap(extractFileNames),
     second: readWrittenDate(writtenDate),
     writtenDate,
     answer: convertAnswer(answerHtml),
     chatIds,
-  };
+  });
 }

@@ -7,6 +7,11 @@ import {
   type ActivityRecord,
 } from './activity-record';
 
+/** V8 stores a concatenation as a tree of its parts, which would retain the answer's HTML. */
+function flattenString(text: string): string {
+  return ` ${text}`.slice(1);
+}
+
 export function readJsonRecord(fields: Fields): ActivityRecord {
   const products = [fields.header, ...asList(fields.products), ...asList(fields.activityControls)]
     .filter(hasText)
@@ -32,7 +37,7 @@ export function readJsonRecord(fields: Fields): ActivityRecord {
     uploadNames: fileNames.filter(name => !answerHtml.includes(name)),
     second: millis === undefined ? null : Math.floor(millis / 1000),
     writtenDate: asText(fields.time),
-    answer: convertAnswer(answerHtml),
+    answer: flattenString(convertAnswer(answerHtml)),
     chatIds,
   };
 }
