@@ -9,7 +9,7 @@ import {
   type Fields,
   type SourceLink,
 } from '../core';
-import { withArtifactsAsCode } from './artifacts';
+import { convertInlineArtifacts } from './artifacts';
 import { shownText, thinkingText } from './blocks';
 import { formatToolCall, widgetText } from './tool-calls';
 import { toolResultText } from './tool-results';
@@ -59,7 +59,7 @@ function joinTexts(texts: string[]): string {
       if (previous === undefined) return text;
       if (previous.endsWith('\n\n')) return text.replace(/^\n\n/, '');
       const continuesSentence =
-        /[\s(“]/.test(previous.slice(-1)) || /^[\s.,;:!?)”。，、]/.test(text);
+        /[\s(“，、（「]/.test(previous.slice(-1)) || /^[\s.,;:!?)”。，、]/.test(text);
       return continuesSentence ? text : `\n\n${text}`;
     })
     .join('');
@@ -83,7 +83,7 @@ export function readAnswer(blocks: Fields[]): MessageInput[] {
   return runs.map(({ sort, texts, citations }) => {
     if (sort === 'tool') return { role: 'tool', content: paragraphs(texts) };
     if (sort === 'reasoning') return { role: 'assistant', kind: sort, content: paragraphs(texts) };
-    const answer = withArtifactsAsCode(joinTexts(texts).replace(UNSUPPORTED_NOTICE, ''));
+    const answer = convertInlineArtifacts(joinTexts(texts).replace(UNSUPPORTED_NOTICE, ''));
     const sources = sourceList(citations.map(citation => toLink(citation, titles)));
     return { role: 'assistant', content: paragraphs([answer, sources]) };
   });

@@ -1,4 +1,4 @@
-import { codeOr, fenced, htmlAttribute, paragraphs, titled } from '../core';
+import { codeOr, fenced, hasText, htmlAttribute, paragraphs, titled } from '../core';
 
 const LANGUAGE_OF_TYPE = new Map([
   ['application/vnd.ant.mermaid', 'mermaid'],
@@ -28,17 +28,25 @@ function inlineArtifact(attributes: string, body: string): string {
   return titled(attribute('title'), fileBody(body, language));
 }
 
+function isAtLineStart(text: string, index: number): boolean {
+  return !hasText(text.slice(text.lastIndexOf('\n', index) + 1, index));
+}
+
 /** In 2024 an artifact stood in the answer between tags, after a note that the user never saw. */
-export function withArtifactsAsCode(text: string): string {
+export function convertInlineArtifacts(text: string): string {
   if (!text.includes('<ant')) return text;
   const blocks: string[] = [];
-  let from = 0;
+  let textStart = 0;
   for (const match of text.matchAll(INLINE_TAG)) {
     const [source, , , name, attributes = '', body = ''] = match;
     if (!name) continue;
-    blocks.push(text.slice(from, match.index));
+    // A tag that a sentence only mentions would otherwise consume the rest of the answer.
+    const isClosed = source.endsWith(`</${name}>`);
+    if (!isClosed && attributes === '' && !isAtLineStart(text, match.index)) continue;
+
+    blocks.push(text.slice(textStart, match.index));
     if (name === 'antArtifact') blocks.push(inlineArtifact(attributes, body));
-    from = match.index + source.length;
+    textStart = match.index + source.length;
   }
-  return paragraphs(blocks.concat(text.slice(from)));
+  return paragraphs(blocks.concat(text.slice(textStart)));
 }

@@ -7,13 +7,13 @@ import {
   asRole,
   asText,
   attachmentNames,
+  createToolMessage,
   firstText,
   hasText,
   paragraphs,
   parseJson,
   splitThinking,
   toIsoTime,
-  toolMessage,
   type Fields,
 } from '../core';
 
@@ -35,12 +35,12 @@ function textOf(parts: Fields[]): string {
 function toolMessages(part: Fields): MessageInput[] {
   if (part.type === 'toolCallRequest') {
     const request = { ...part, ...asFields(part.toolCallRequest) };
-    return [toolMessage(asText(request.name), request.parameters ?? request.arguments)];
+    return [createToolMessage(asText(request.name), request.parameters ?? request.arguments)];
   }
   if (part.type !== 'toolCallResult') return [];
   const encodedParts = asFieldsList(parseJson(asText(part.content)));
   const text = paragraphs(encodedParts.map(encoded => textOf([encoded])));
-  return [toolMessage(asText(part.name), text || part.content)];
+  return [createToolMessage(asText(part.name), text || part.content)];
 }
 
 /** A whole prompt, or one step of a reply. */

@@ -1,6 +1,6 @@
 import type { MessageInput } from '@aforesaid/contract';
 import { decodeXML } from 'entities/decode';
-import { htmlAttribute, splitThinking, toolMessage } from '../core';
+import { createToolMessage, htmlAttribute, splitThinking } from '../core';
 
 /** A `<details>` of any other type is the model's own text, as is one quoted in its reasoning. */
 const BLOCK =
@@ -16,11 +16,11 @@ function readBlock(attributes: string, markup: string): MessageInput[] {
         { role: 'assistant', kind: 'reasoning', content: decodeXML(body).replace(/^> ?/gm, '') },
       ];
     case 'code_interpreter':
-      return [{ role: 'tool', content: body }, toolMessage('', field('output'))];
+      return [{ role: 'tool', content: body }, createToolMessage('', field('output'))];
     default:
       return [
-        toolMessage(field('name'), field('arguments')),
-        toolMessage('', field('result') || decodeXML(body)),
+        createToolMessage(field('name'), field('arguments')),
+        createToolMessage('', field('result') || decodeXML(body)),
       ];
   }
 }

@@ -7,23 +7,30 @@ import {
   asText,
   attachmentNames,
   attachmentText,
+  codeOr,
+  createToolMessage,
   fenced,
   firstText,
   hasText,
   IMAGE_PLACEHOLDER,
   paragraphs,
+  replaceOutsideCode,
   splitThinking,
   toIsoTime,
-  toolMessage,
   type Fields,
 } from '../core';
 import { readDetailsBlocks } from './details-blocks';
 
-const DATA_URL_IMAGE = /!\[[^[\]]*\]\(data:[^()]*\)/g;
+const DATA_URL_IMAGE = codeOr(/!\[[^[\]]*\]\(data:[^()]*\)/);
+
+function replaceEmbeddedImages(text: string): string {
+  if (!text.includes('](data:')) return text;
+  return replaceOutsideCode(text, DATA_URL_IMAGE, () => IMAGE_PLACEHOLDER);
+}
 
 /** `content` is a string or an array of parts. Embedded images, often megabytes, are replaced. */
 function extractText(content: unknown): string {
-  if (typeof content === 'string') return content.replace(DATA_URL_IMAGE, IMAGE_PLACEHOLDER);
+  if (typeof content === 'string') return replaceEmbeddedImages(content);
   return paragraphs(
     asList(content).map(part => {
       const { type, text } = asFields(part);
@@ -45,13 +52,13 @@ function readOutputItem(item: Fields): MessageInput[] {
         },
       ];
     case 'function_call':
-      return [toolMessage(asText(item.name), item.arguments)];
+      return [createToolMessage(asText(item.name), item.arguments)];
     case 'function_call_output':
-      return [toolMessage('', extractText(item.output))];
+      return [createToolMessage('', extractText(item.output))];
     case 'open_webui:code_interpreter':
       return [
         { role: 'tool', content: fenced(asText(item.code), asText(item.lang)) },
-        toolMessage('', item.output),
+        createToolMessage('', item.output),
       ];
     default:
       return [];

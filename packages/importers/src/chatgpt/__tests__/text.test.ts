@@ -28,6 +28,11 @@ describe('markers', () => {
     ['【重要】締切', '【重要】締切'],
   ])('%j reads as %j', (text, clean) => expect(cleanAnswer(text)).toBe(clean));
 
+  it.each(['Strip `【4:0†source】`.', '```py\nre.sub(r"【.*?†source】", "", reply)\n```'])(
+    'keeps citation syntax in the code of %j',
+    text => expect(cleanAnswer(text)).toBe(text)
+  );
+
   it("keeps a widget's words, without its ids and settings", () => {
     const items = [
       { id: 'a', label: 'Clay', note: 'two "bags"' },

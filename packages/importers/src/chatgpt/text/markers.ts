@@ -1,4 +1,4 @@
-import { isWebAddress, link } from '../../core';
+import { codeOr, isWebAddress, link, replaceOutsideCode } from '../../core';
 import { isReferenceId, stringsIn } from './widget-data';
 import { formatWidget } from './widgets';
 
@@ -11,7 +11,7 @@ const SIGNS = / ?[\ue200-\ue206]+/g;
 /** The second form is a marker at the very end of an answer that was stopped. */
 const MARKER = /\ue200(\w+)(?:((?:\ue202[^\ue200\ue201]*)?)\ue201|\ue202[\w\ue202]*$)/g;
 /** Without the dagger or the JSON, these brackets are ordinary Chinese and Japanese punctuation. */
-const BRACKETED = /【(?:[^【】†\n]{0,40}†[^【】\n]*|\{"\w+": ?"[^【】\n]*"\})】/g;
+const BRACKETED = codeOr(/【(?:[^【】†\n]{0,40}†[^【】\n]*|\{"\w+": ?"[^【】\n]*"\})】/);
 const UNRESOLVED_CITATION =
   /(?:&#8203;)?(?:``【oaicite:\d+】``|::?contentReference\[oaicite:\d+\]\{index=\d+\})(?:&#8203;)?/g;
 
@@ -49,5 +49,5 @@ export function resolveMarkers(text: string): string {
 /** The citations and picture requests of 2023 and 2024. `resolveMarkers` closes the gaps. */
 export function removeOldMarkers(text: string): string {
   const rest = text.includes('oaicite:') ? text.replace(UNRESOLVED_CITATION, GAP) : text;
-  return rest.includes('【') ? rest.replace(BRACKETED, GAP) : rest;
+  return rest.includes('【') ? replaceOutsideCode(rest, BRACKETED, () => GAP) : rest;
 }

@@ -58,6 +58,21 @@ describe('text', () => {
       ['assistant', 'I use `<antThinking>` tags.\n\n**T**\n\n```python\nx = 1\n```'],
     ]);
   });
+
+  it('keeps the text after a tag that a sentence mentions without backticks', () => {
+    const answer = 'The <antThinking> tag hides a note.\n\nIt was dropped later.';
+    expect(shown(text(answer))).toEqual([['assistant', answer]]);
+  });
+
+  it('drops a note that was stopped', () => {
+    expect(shown(text('Sure.\n\n<antThinking>A good'))).toEqual([['assistant', 'Sure.']]);
+  });
+
+  it('continues a sentence after a full-width comma', () => {
+    expect(shown(text('据报道，'), text('窑温很高。'))).toEqual([
+      ['assistant', '据报道，窑温很高。'],
+    ]);
+  });
 });
 
 describe('tools', () => {

@@ -73,12 +73,18 @@ const image: Element = ({ writer }, attributes): undefined => {
   writer.space();
 };
 
+function formatInlineCode(text: string, isInTable: boolean): string {
+  // Spaces are significant, as in a separator. Those around a line break are the page's indentation.
+  const line = text.includes('\n') ? oneLine(text) : text;
+  const code = isInTable ? line.replaceAll('|', '\\|') : line;
+  const ticks = code.match(/`+/g)?.reduce((longest, run) => (run > longest ? run : longest));
+  if (ticks) return `\`${ticks} ${code} ${ticks}\``;
+  return code === '' ? '' : `\`${code}\``;
+}
+
 const inlineCode: Element = conversion =>
   verbatim(conversion, text => {
-    const code = oneLine(conversion.headerRule === null ? text : text.replaceAll('|', '\\|'));
-    const ticks = code.match(/`+/g)?.reduce((longest, run) => (run > longest ? run : longest));
-    if (ticks) conversion.writer.write(`\`${ticks} ${code} ${ticks}\``);
-    else if (code) conversion.writer.write(`\`${code}\``);
+    conversion.writer.write(formatInlineCode(text, conversion.headerRule !== null));
   });
 
 const codeBlock: Element = (conversion, attributes) =>
@@ -94,6 +100,11 @@ const quote: Element = ({ writer }) => {
     writer.endBlock();
   };
 };
+
+function readStartNumber(attributes: string): number {
+  const start = htmlAttribute(attributes, 'start');
+  return /^\d{1,9}$/.test(start) ? Number(start) : 1;
+}
 
 function list(conversion: Conversion, firstNumber: number | null): () => void {
   const { writer, itemNumber: outerNumber } = conversion;
@@ -163,6 +174,8 @@ export const ELEMENTS = new Map<string, Element>([
   ['em', ({ writer }) => span(writer, '*')],
   ['i', ({ writer }) => span(writer, '*')],
   ['del', ({ writer }) => span(writer, '~~')],
+  ['s', ({ writer }) => span(writer, '~~')],
+  ['sup', ({ writer }) => span(writer, '^(', ')')],
   ['a', anchor],
   ['img', image],
   ['code', inlineCode],
@@ -170,10 +183,7 @@ export const ELEMENTS = new Map<string, Element>([
   ['hr', ({ writer }) => writeBlock(writer, '---')],
   ['blockquote', quote],
   ['ul', conversion => list(conversion, null)],
-  [
-    'ol',
-    (conversion, attributes) => list(conversion, Number(htmlAttribute(attributes, 'start')) || 1),
-  ],
+  ['ol', (conversion, attributes) => list(conversion, readStartNumber(attributes))],
   ['li', listItem],
   ['table', table],
   ['tr', row],

@@ -143,6 +143,11 @@ describe('assistant nodes', () => {
     ]);
   });
 
+  it('keeps data URL syntax in code', () => {
+    const content = 'Write `![alt](data:image/png;base64,...)`.';
+    expect(readReply({ content })).toEqual([['assistant', content]]);
+  });
+
   it('reads the answer phase of content_list', () => {
     const parts = [
       { phase: 'web_search', content: 'Results' },

@@ -12,6 +12,7 @@ describe('blocks', () => {
       '1. A\n   - B\n2. C',
     ],
     ['a list with a start number', '<ol start="9"><li>A</li><li>B</li></ol>', '9. A\n10. B'],
+    ['a list that starts at 0', '<ol start="0"><li>A</li><li>B</li></ol>', '0. A\n1. B'],
     ['unclosed list items', '<ul><li>A<li>B</ul>', '- A\n- B'],
     [
       'code with its spacing',
@@ -39,6 +40,10 @@ describe('inline elements', () => {
   it.each([
     ['A<strong> b </strong>c', 'A **b** c'],
     ['A<em></em>b', 'Ab'],
+    ['2<sup>10</sup>', '2^(10)'],
+    ['<s>Monday</s> Friday', '~~Monday~~ Friday'],
+    ['Split on <code> </code>', 'Split on ` `'],
+    ['<code>a  b</code>', '`a  b`'],
     ['<code>a*b</code> <code>`c`</code>', '`a*b` `` `c` ``'],
     [
       '<a href="https://example.com/a(1)?b&amp;c">Docs</a>',
