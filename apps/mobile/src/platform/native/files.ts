@@ -24,8 +24,15 @@ const COPY_NAME = 'picked';
  */
 const SHARED_FILE_LIFETIME_MS = 10 * 60_000;
 
-/** The server may queue a download behind the same user's earlier one. */
-const DOWNLOAD_SILENCE_MS = 60_000;
+/** Longer than the two minutes for which the server may queue a download behind others. */
+const DOWNLOAD_READ_TIMEOUT_MS = 130_000;
+
+const sharedDirectories = new Set<TemporaryFolder>();
+
+function removeSharedDirectory(directory: TemporaryFolder): Promise<void> {
+  sharedDirectories.delete(directory);
+  return directory.remove();
+}
 
 function nullIfCancelled(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
@@ -50,11 +57,11 @@ async function copyToTemporaryFolder(uri: string): Promise<TemporaryFolder> {
   throw new Error("Couldn't open that file. It may be empty, or this device may be out of space.");
 }
 
-async function download(fromUrl: string, toFile: string): Promise<void> {
+async function downloadArchive(fromUrl: string, toFile: string): Promise<void> {
   const { statusCode } = await new Promise<DownloadResultT>((resolve, reject) => {
     // On iOS the promise never settles if a broken download could be resumed.
     const resumable = (): void => reject(new Error('The download was interrupted.'));
-    const options = { cacheable: false, readTimeout: DOWNLOAD_SILENCE_MS, resumable };
+    const options = { cacheable: false, readTimeout: DOWNLOAD_READ_TIMEOUT_MS, resumable };
     downloadFile({ fromUrl, toFile, ...options }).promise.then(resolve, reject);
   });
   if (statusCode !== 200) throw new Error(`The server refused the download (${statusCode}).`);
@@ -78,22 +85,27 @@ export const files: Files = {
 
   async shareText(fileName, text) {
     const directory = await createTemporaryFolder();
+    sharedDirectories.add(directory);
     const { path, uri } = fileIn(directory, fileName);
     try {
       await writeFile(path, text, 'utf8');
       await Share.open({ url: uri, type: 'text/plain', failOnCancel: false });
     } catch (error) {
-      await directory.remove();
+      await removeSharedDirectory(directory);
       throw error;
     }
-    setTimeout(() => void directory.remove(), SHARED_FILE_LIFETIME_MS);
+    setTimeout(() => void removeSharedDirectory(directory), SHARED_FILE_LIFETIME_MS);
+  },
+
+  async removeSharedFiles() {
+    await Promise.all([...sharedDirectories].map(removeSharedDirectory));
   },
 
   async saveDownload({ url, fileName }) {
     const folder = await createTemporaryFolder();
     const { path, uri } = fileIn(folder, fileName);
     try {
-      await download(url, path);
+      await downloadArchive(url, path);
       const request = { sourceUris: [uri], fileName, mimeType: 'application/zip' };
       const [saved] = (await saveDocuments(request).catch(nullIfCancelled)) ?? [];
       if (saved?.error) throw new Error("Couldn't save the archive there.", { cause: saved.error });

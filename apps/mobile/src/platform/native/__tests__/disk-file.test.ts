@@ -11,13 +11,13 @@ vi.mock('react-native-zip-archive', () => import('./support/zip-library'));
 
 startEachWithEmptyCaches();
 
-async function fileHolding(content: string) {
+async function createDiskFile(content: string) {
   await fs.writeFile(`${caches}/picked`, content);
   return openDiskFile('export.zip', `${caches}/picked`, caches);
 }
 
 async function readFirst(...entries: FakeEntry[]) {
-  const [first] = await (await fileHolding(fakeZip(...entries))).listZip();
+  const [first] = await (await createDiskFile(fakeZip(...entries))).listZip();
   return textOf(first!.readText());
 }
 
@@ -26,13 +26,13 @@ it.each([
   ['a whole number of chunks', 'a'.repeat(128 * 1024)],
   ['nothing', ''],
 ])('reads a file of %s', async (_, content) => {
-  const file = await fileHolding(content);
+  const file = await createDiskFile(content);
   expect(file.size).toBe(Buffer.byteLength(content));
   expect(await textOf(file.readText())).toBe(content);
 });
 
 it('unpacks only the entry that is read, and only once', async () => {
-  const zip = await fileHolding(
+  const zip = await createDiskFile(
     fakeZip(
       { path: 'export/', content: '' },
       { path: 'export/conversations.json', content: '[1]' },
@@ -52,13 +52,13 @@ it('unpacks only the entry that is read, and only once', async () => {
 
 it('opens a zip inside a zip', async () => {
   const inner = { path: 'inner.zip', content: fakeZip({ path: 'a.json', content: '[2]' }) };
-  const [innerZip] = await (await fileHolding(fakeZip(inner))).listZip();
+  const [innerZip] = await (await createDiskFile(fakeZip(inner))).listZip();
   const [entry] = await innerZip!.listZip();
   expect(await textOf(entry!.readText())).toBe('[2]');
 });
 
 it('rejects listing what is no zip', async () => {
-  await expect((await fileHolding('plain')).listZip()).rejects.toThrow('Zip headers not found');
+  await expect((await createDiskFile('plain')).listZip()).rejects.toThrow('Zip headers not found');
 });
 
 it.each(['/rooted.json', 'Chat at 10:30.json', '100% sure..json', 'from\\windows.json'])(
@@ -90,7 +90,7 @@ it('names the limit for an entry that claims to be past it', async () => {
 });
 
 it('applies the unpacked size limit to the total of all entries', async () => {
-  const zip = await fileHolding(
+  const zip = await createDiskFile(
     fakeZip(
       { path: 'a.json', content: '', claimedSize: LIMITS.importUnpackedBytes },
       { path: 'b.json', content: '', claimedSize: 1000 }

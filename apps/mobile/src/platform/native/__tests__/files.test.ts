@@ -116,6 +116,13 @@ describe('sharing', () => {
     await vi.waitFor(expectNothingLeft, { timeout: 20_000 });
   });
 
+  it('removes every shared file on removeSharedFiles', async () => {
+    await files.shareText('a.txt', 'text');
+    await files.shareText('b.txt', 'text');
+    await files.removeSharedFiles!();
+    await expectNothingLeft();
+  });
+
   it('passes a failure on', async () => {
     openShareSheet.mockRejectedValue(new Error('No activity'));
     await expect(files.shareText('a.txt', 'text')).rejects.toThrow('No activity');
