@@ -32,10 +32,11 @@ export function checkInnerZips(zips: ExportFile[]): void {
 }
 
 export function checkCount(
-  conversationCount: number,
-  limit: number = LIMITS.importConversations
+  itemCount: number,
+  limit: number = LIMITS.importConversations,
+  unitName = 'conversations'
 ): void {
-  if (conversationCount > limit) {
-    throw new ExportRefusal(`${TOO_LARGE}: the limit is ${withCommas(limit)} conversations`);
+  if (itemCount > limit) {
+    throw new ExportRefusal(`${TOO_LARGE}: the limit is ${withCommas(limit)} ${unitName}`);
   }
 }

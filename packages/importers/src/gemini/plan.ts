@@ -49,7 +49,7 @@ export async function planGemini(files: ExportFile[], { pace }: OpenedExport): P
   for (const file of files) {
     const log: ActivityRecord[] = [];
     for await (const entry of readEntries(file)) {
-      checkCount(++recordCount, MAX_RECORD_COUNT);
+      checkCount(++recordCount, MAX_RECORD_COUNT, 'activity entries');
       if ('type' in entry) outcomes.push(entry);
       else if (entry.isGemini) log.push(entry);
       checkCount(outcomes.length);
