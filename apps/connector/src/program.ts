@@ -48,7 +48,7 @@ function webUiSource(host: Host, { url, file, user }: WebUiOptions): ChatSource 
   throw new ConnectorError('Say where the chats are, with --url or --file.');
 }
 
-async function sync(
+async function syncSource(
   host: Host,
   tool: string,
   source: ChatSource,
@@ -90,7 +90,7 @@ function createProgram(host: Host, onEnd: (sentAll: boolean) => void): Command {
     .option('--dir <path>', "the chats' folder, if it isn't found by itself")
     .action(async (options: SyncOptions & { dir?: string }) => {
       const directory = options.dir ?? (await findChatFolder(host.homeDir));
-      onEnd(await sync(host, 'lm-studio', createDirectorySource(directory, host), options));
+      onEnd(await syncSource(host, 'lm-studio', createDirectorySource(directory, host), options));
     });
 
   syncCommand(program, 'open-webui')
@@ -101,7 +101,7 @@ function createProgram(host: Host, onEnd: (sentAll: boolean) => void): Command {
       new Option('--user <id>', "whose chats to send from an admin's export").conflicts('url')
     )
     .action(async (options: SyncOptions & WebUiOptions) => {
-      onEnd(await sync(host, 'open-webui', webUiSource(host, options), options));
+      onEnd(await syncSource(host, 'open-webui', webUiSource(host, options), options));
     });
   return program;
 }

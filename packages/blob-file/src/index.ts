@@ -1,2 +1,1 @@
 export { blobFile } from './blob-file';
-export type { SlicedBytes } from './sliced-bytes';

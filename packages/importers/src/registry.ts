@@ -6,7 +6,7 @@ import { geminiImporter } from './gemini';
 import { lmStudioImporter } from './lm-studio';
 import { openWebUiImporter } from './open-webui';
 
-/** A new source is one new folder and one line here. */
+/** To add one, see "Adding a source" in docs/architecture.md. */
 export const IMPORTERS = {
   chatgpt: chatGptImporter,
   claude: claudeImporter,

@@ -19,7 +19,7 @@ const stampOf = (row: ChatRow): string => `${row.updated_at} ${row.title}`;
 
 async function* readAll(webUi: WebUi, stamps: Stamps): AsyncGenerator<ReadOutcome> {
   for await (const element of allChats(webUi)) {
-    const row = chatRowSchema.safeParse(element.outline()).data;
+    const row = chatRowSchema.safeParse(element.parseOutline()).data;
     if (row && stamps.has(row.id)) continue;
     if (row) stamps.set(row.id, stampOf(row));
     yield readRecord(element, readOpenWebUiChat);

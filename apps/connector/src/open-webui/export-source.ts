@@ -33,7 +33,7 @@ function describeOwner({ id, part, sampleTitles }: ExportOwner): string {
 
 async function holdsChatsOf(file: ExportFile, userId: string): Promise<boolean> {
   for await (const element of splitJson(file.readText())) {
-    if (element.outline().user_id === userId) return true;
+    if (element.parseOutline().user_id === userId) return true;
   }
   return false;
 }

@@ -20,7 +20,7 @@ const PICK_CONVERSATIONS_ZIP =
   'It is a part of the export that holds no chats. Pick the .zip that has the conversations.';
 const PICK_WHOLE_ZIP = 'It is one file from inside the export. Pick the .zip that it came in.';
 
-async function advise(opened: OpenedExport): Promise<string | undefined> {
+async function getAdvice(opened: OpenedExport): Promise<string | undefined> {
   if ((await locateConversationsJson(opened, isDeepSeekRecord)).length > 0) {
     return "It looks like a DeepSeek export, which Aforesaid can't read.";
   }
@@ -30,7 +30,7 @@ async function advise(opened: OpenedExport): Promise<string | undefined> {
   return advice ?? (hasOtherExportFile ? PICK_CONVERSATIONS_ZIP : undefined);
 }
 
-async function plan(files: ExportFile[], opened: OpenedExport): Promise<ExportPlan> {
+async function planExport(files: ExportFile[], opened: OpenedExport): Promise<ExportPlan> {
   const allFiles = await withInnerFiles(opened);
   const reports = await findReports(allFiles, files);
   const warnings = [await warnOfMissingShards(allFiles, files), reports.warning];
@@ -48,6 +48,6 @@ export const chatGptImporter: Importer = {
   exportName: 'a ChatGPT export',
   whereToImport: 'Use the ChatGPT card.',
   locate: opened => locateConversationsJson(opened, isChatGptRecord),
-  advise,
-  plan,
+  advise: getAdvice,
+  plan: planExport,
 };

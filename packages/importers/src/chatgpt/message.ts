@@ -9,6 +9,7 @@ import {
   isFields,
   paragraphs,
   parseJson,
+  PASTED_TEXT,
   sourceList,
   titled,
   toIsoTime,
@@ -106,10 +107,7 @@ export function readReport(widgetState: unknown): MessageInput[] {
 function readPasteMessages(message: Fields, pasteTexts: PasteTexts): MessageInput[] {
   if (pasteTexts.size === 0) return [];
   return findPastes(message).map(({ id, name }) => {
-    const content = attachmentText(
-      firstText(name, 'Pasted text'),
-      pasteTexts.get(asText(id)) ?? ''
-    );
+    const content = attachmentText(firstText(name, PASTED_TEXT), pasteTexts.get(asText(id)) ?? '');
     return withDetails({ role: 'user', kind: 'attachment', content }, message);
   });
 }

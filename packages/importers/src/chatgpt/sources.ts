@@ -9,7 +9,7 @@ function toLink({ url, title }: Fields): SourceLink {
   return { url: asText(url).replace(TRACKING_PARAMETER, ''), title: asText(title) };
 }
 
-function linksOf(reference: Fields): SourceLink[] {
+function extractLinks(reference: Fields): SourceLink[] {
   if (asText(reference.type).startsWith('image')) return [];
   const links = [reference]
     .concat(asFieldsList(reference.items), asFieldsList(reference.sources))
@@ -25,6 +25,6 @@ function linksOf(reference: Fields): SourceLink[] {
 /** The pages that an answer cites. Their offsets go unused, because slim exports have none. */
 export function findCitedSources(metadata: Fields): SourceLink[] {
   return asFieldsList(metadata.content_references)
-    .flatMap(linksOf)
+    .flatMap(extractLinks)
     .concat(asFieldsList(metadata.citations).map(citation => toLink(asFields(citation.metadata))));
 }

@@ -11,7 +11,7 @@ import {
 } from '../core';
 import { convertInlineArtifacts } from './artifacts';
 import { shownText, thinkingText } from './blocks';
-import { formatToolCall, widgetText } from './tool-calls';
+import { formatToolCall, formatWidget } from './tool-calls';
 import { toolResultText } from './tool-results';
 
 /** Neighbouring blocks that make one message. */
@@ -28,7 +28,7 @@ function readBlock(block: Fields): [Run['sort'], string] {
   if (block.type === 'thinking') return ['reasoning', thinkingText(block)];
   if (block.type === 'tool_result') return ['tool', toolResultText(block)];
   if (block.type !== 'tool_use') return ['text', shownText(block)];
-  const widget = widgetText(block);
+  const widget = formatWidget(block);
   return widget ? ['text', `\n\n${widget}\n\n`] : ['tool', formatToolCall(block)];
 }
 

@@ -1,7 +1,7 @@
 import { asFieldsList, asId, asText, finishConversation, toIsoTime, type Fields } from '../core';
 import type { ReadOutcome } from '../export-plan';
 import { readMessage } from './message';
-import { shownMessages } from './order';
+import { selectVisibleMessages } from './order';
 
 export function isClaudeRecord(record: Fields): boolean {
   return Array.isArray(record.chat_messages);
@@ -16,6 +16,8 @@ export function readConversation(record: Fields): ReadOutcome | undefined {
     fallbackModel: asText(record.model),
     createdAt: toIsoTime(record.created_at),
     updatedAt: toIsoTime(record.updated_at),
-    messages: shownMessages(messages, asId(record.current_leaf_message_uuid)).flatMap(readMessage),
+    messages: selectVisibleMessages(messages, asId(record.current_leaf_message_uuid)).flatMap(
+      readMessage
+    ),
   });
 }

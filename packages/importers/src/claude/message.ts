@@ -8,13 +8,12 @@ import {
   firstText,
   hasText,
   paragraphs,
+  PASTED_TEXT,
   toIsoTime,
   type Fields,
 } from '../core';
 import { readAnswer } from './answer';
 import { shownText } from './blocks';
-
-const PASTED_TEXT = 'Pasted text';
 
 export function isFromUser(message: Fields): boolean {
   return message.sender === 'human' || message.sender === 'user';

@@ -37,7 +37,11 @@ function sortByTime(nodes: Node[]): Node[] {
 }
 
 /** A chat begun before parents were recorded has them only on its later messages. */
-function unlinkedBefore(root: Node | undefined, nodes: Node[], parents: Set<string>): Node[] {
+function findUnlinkedPredecessors(
+  root: Node | undefined,
+  nodes: Node[],
+  parents: Set<string>
+): Node[] {
   if (!root || root.parent) return [];
   const unlinked = sortByTime(
     nodes.filter(node => node === root || (!node.parent && !parents.has(node.id)))
@@ -46,7 +50,7 @@ function unlinkedBefore(root: Node | undefined, nodes: Node[], parents: Set<stri
 }
 
 /** The messages that were on screen, in order, without edited prompts and retried answers. */
-export function shownMessages(messages: Fields[], leafId: string): Fields[] {
+export function selectVisibleMessages(messages: Fields[], leafId: string): Fields[] {
   const nodes = toNodes(messages);
   const parents = new Set(nodes.map(node => node.parent));
   if (!nodes.some(node => parents.has(node.id))) return sortByTime(nodes).map(node => node.message);
@@ -59,7 +63,7 @@ export function shownMessages(messages: Fields[], leafId: string): Fields[] {
     },
     [leafId]
   );
-  return unlinkedBefore(branch[0], nodes, parents)
+  return findUnlinkedPredecessors(branch[0], nodes, parents)
     .concat(branch)
     .map(node => node.message);
 }

@@ -56,7 +56,7 @@ function formatQuestion(entry: unknown): string {
 }
 
 /** What a tool drew as part of the answer itself. Empty for the tools that Claude folds away. */
-export function widgetText(block: Fields): string {
+export function formatWidget(block: Fields): string {
   const input = asFields(block.input);
   switch (asText(block.name).replace(/_v\d+$/, '')) {
     case 'message_compose':

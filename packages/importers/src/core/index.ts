@@ -5,6 +5,7 @@ export * from './conversations-json';
 export * from './damage';
 export * from './fields';
 export * from './files';
+export * from './find-match-end';
 export * from './html-attribute';
 export type * from './importer';
 export type { JsonElement } from './json-element';

@@ -61,7 +61,7 @@ export class JsonElement {
   }
 
   /** Parses the record with null for its large values, at a fraction of the cost of `parse`. */
-  outline(): Fields {
+  parseOutline(): Fields {
     const text = this.chunks.join('');
     let outline = '';
     let index = 0;

@@ -1,4 +1,5 @@
 import { CUT_SHORT, DAMAGED, DamagedExport } from './damage';
+import { findMatchEnd } from './find-match-end';
 import { JsonElement } from './json-element';
 
 const QUOTE = 0x22;
@@ -8,7 +9,7 @@ const CLOSE_ARRAY = 0x5d;
 const OPEN_OBJECT = 0x7b;
 const CLOSE_OBJECT = 0x7d;
 
-// `\s` includes the byte-order mark.
+// These three patterns also match the empty string. `\s` includes the byte-order mark.
 const SEPARATORS = /[\s,]*/y;
 const SCALAR = /[^,\]]*/y;
 /**
@@ -19,13 +20,6 @@ const SCALAR = /[^,\]]*/y;
 const PLAIN_TOKENS = /[^"{}[\]]*(?:"[^"\\]{0,64}"[^"{}[\]]*){0,100}/y;
 const WRAPPER_KEY = /[{,]\s*"conversations"\s*:\s*$/;
 const LOOKBEHIND_LENGTH = 128;
-
-/** Returns the index after the match at `start`. `pattern` is sticky and can match nothing. */
-function skipPattern(pattern: RegExp, text: string, start: number): number {
-  pattern.lastIndex = start;
-  pattern.test(text);
-  return pattern.lastIndex;
-}
 
 /** Whether an odd number of backslashes, none of them before `minIndex`, precedes `index`. */
 function isEscaped(text: string, index: number, minIndex: number): boolean {
@@ -73,7 +67,7 @@ class JsonSplitter {
   }
 
   private scanSeparators(chunk: string, start: number): number {
-    const index = skipPattern(SEPARATORS, chunk, start);
+    const index = findMatchEnd(SEPARATORS, chunk, start);
     if (index === chunk.length) return index;
     const code = chunk.charCodeAt(index);
     if (this.scope === 'root') {
@@ -102,12 +96,12 @@ class JsonSplitter {
   }
 
   private scanScalar(chunk: string, start: number, element: JsonElement): number {
-    const end = skipPattern(SCALAR, chunk, start);
+    const end = findMatchEnd(SCALAR, chunk, start);
     return end < chunk.length ? this.completeElement(chunk, end, element) : end;
   }
 
   private scanContainer(chunk: string, start: number, element: JsonElement): number {
-    let index = skipPattern(PLAIN_TOKENS, chunk, start);
+    let index = findMatchEnd(PLAIN_TOKENS, chunk, start);
     while (index < chunk.length) {
       const code = chunk.charCodeAt(index++);
       if (code === QUOTE) {
@@ -124,7 +118,7 @@ class JsonSplitter {
         }
         element.checkStructure(++this.depth, ++this.containerCount);
       }
-      index = skipPattern(PLAIN_TOKENS, chunk, index);
+      index = findMatchEnd(PLAIN_TOKENS, chunk, index);
     }
     return index;
   }

@@ -7,6 +7,8 @@ export interface SourceLink {
 
 export const IMAGE_PLACEHOLDER = '[Image]';
 export const FILE_PLACEHOLDER = '[File]';
+/** The name of an attachment that has no file name. */
+export const PASTED_TEXT = 'Pasted text';
 
 export function oneLine(text: string): string {
   return text.replace(/\s+/g, ' ').trim();

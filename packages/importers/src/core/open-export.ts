@@ -40,11 +40,11 @@ async function listEntries(zip: ExportFile, pace: Pace): Promise<ExportFile[]> {
     throw asDamage(cause, CUT_SHORT);
   });
   await pace();
-  return entries.map(entry => guarded(entry, pace)).filter(({ path }) => !MAC_METADATA.test(path));
+  return entries.map(entry => wrapFile(entry, pace)).filter(({ path }) => !MAC_METADATA.test(path));
 }
 
-/** The file as adapters get it, so that none has to mind pacing, cancelling or a platform's errors. */
-function guarded(file: ExportFile, pace: Pace): ExportFile {
+/** Adds pacing and cancellation to `file`, and maps its platform's errors to `DamagedExport`. */
+function wrapFile(file: ExportFile, pace: Pace): ExportFile {
   let entries: Promise<ExportFile[]> | undefined;
   return {
     path: file.path.replaceAll('\\', '/'),
@@ -57,7 +57,7 @@ function guarded(file: ExportFile, pace: Pace): ExportFile {
 
 /** A zip is known by its first bytes: browsers save exports as `.dms` and `.dat` too. */
 export async function openExport(picked: ExportFile, pace: Pace): Promise<OpenedExport> {
-  const file = guarded(picked, pace);
+  const file = wrapFile(picked, pace);
   const start = await readStart(file, 4);
   if (start === '') throw new DamagedExport('The file is empty. Download it again.');
   const isZip = ZIP_SIGNATURES.includes(start);

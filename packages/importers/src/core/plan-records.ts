@@ -32,12 +32,12 @@ function createPart(index: RecordIndex, format: RecordFormat, ownerIds?: string[
     ? ownerIds.reduce((sum, id) => sum + (index.owners.get(id)?.recordCount ?? 0), 0)
     : index.recordCount;
 
-  async function* read(): AsyncGenerator<ReadOutcome> {
+  async function* readOutcomes(): AsyncGenerator<ReadOutcome> {
     for await (const { file, element } of readIndexedRecords(index, ownerIds)) {
       yield readRecord(element, record => format.convert(record, file));
     }
   }
-  return { source: format.source, total, read };
+  return { source: format.source, total, read: readOutcomes };
 }
 
 /** Counts the records without parsing them, as one part, whoever owns them. */

@@ -21,7 +21,7 @@ export interface Ownership {
 export interface IndexOptions {
   /** Whether each owner's records must fit in one import. */
   hasImportLimit: boolean;
-  /** Receives the result of `JsonElement.outline`. */
+  /** Receives the result of `JsonElement.parseOutline`. */
   getOwnership?(outline: Fields): Ownership;
 }
 
@@ -54,7 +54,7 @@ export async function indexRecords(
   for (const file of files) {
     const records = [];
     for await (const element of splitJson(file.readText())) {
-      const ownership = getOwnership?.(element.outline());
+      const ownership = getOwnership?.(element.parseOutline());
       const ownerId = ownership?.ownerId ?? NO_OWNER;
       const summary = index.owners.get(ownerId) ?? { recordCount: 0, newestRecords: [] };
       index.owners.set(ownerId, summary);

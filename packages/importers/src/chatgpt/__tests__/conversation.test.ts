@@ -3,20 +3,20 @@ import { chatgptRecord, chatgptTree } from '../../__tests__/support/read';
 import { findBranchMessages, readConversation } from '../conversation';
 import { assistant, marker, multimodal, system, text, tool, user } from './support/messages';
 
-const read = (record: object) =>
+const readRecord = (record: object) =>
   readConversation({ id: 'c', ...record }, findBranchMessages(record), new Map()).conversation;
-const contents = (record: object) => read(record).messages.map(message => message.content);
+const contents = (record: object) => readRecord(record).messages.map(message => message.content);
 
 /** What follows an opening prompt, as `[role or kind, content]`. */
 const shown = (...messages: object[]) =>
-  read(chatgptTree([user('Hello'), ...messages]))
+  readRecord(chatgptTree([user('Hello'), ...messages]))
     .messages.slice(1)
     .map(({ role, kind, content }) => [kind ?? role, content]);
 
 describe('a conversation', () => {
   it('keeps its id, title, times and models', () => {
     const chat = { id: 'c1', title: 'Glazes', model: 'gpt-5', turns: ['Which?', 'Celadon.'] };
-    expect(read(chatgptRecord({ ...chat, createdAt: '2026-03-01T10:00:00.250Z' }))).toEqual({
+    expect(readRecord(chatgptRecord({ ...chat, createdAt: '2026-03-01T10:00:00.250Z' }))).toEqual({
       externalId: 'c1',
       title: 'Glazes',
       model: 'gpt-5',
@@ -36,16 +36,18 @@ describe('a conversation', () => {
 
   it('takes the last model that answered, and never `auto`', () => {
     const by = (model_slug: string) => assistant('A', { metadata: { model_slug } });
-    const mixed = read({
+    const mixed = readRecord({
       ...chatgptTree([by('gpt-4'), by('o3'), by('auto')]),
       default_model_slug: 'gpt-4o',
     });
     expect(mixed.model).toBe('o3');
     expect(mixed.messages.map(message => message.model)).toEqual(['gpt-4', 'o3', undefined]);
-    expect(read({ ...chatgptTree([by('auto')]), default_model_slug: 'gpt-4o' }).model).toBe(
+    expect(readRecord({ ...chatgptTree([by('auto')]), default_model_slug: 'gpt-4o' }).model).toBe(
       'gpt-4o'
     );
-    expect(read({ ...chatgptTree([by('auto')]), default_model_slug: 'auto' }).model).toBeNull();
+    expect(
+      readRecord({ ...chatgptTree([by('auto')]), default_model_slug: 'auto' }).model
+    ).toBeNull();
   });
 });
 

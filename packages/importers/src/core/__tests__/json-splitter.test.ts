@@ -77,7 +77,7 @@ describe('splitJson', () => {
     ]);
     for (const length of [1, 7, 100_000]) {
       const [, element] = await elementsOf(text, [length]);
-      expect(element!.outline()).toEqual({
+      expect(element!.parseOutline()).toEqual({
         first: null,
         account: { id: 7 },
         last: null,

@@ -41,7 +41,7 @@ describe('turns', () => {
   it('keeps any prompt verbatim', async () => {
     const fragment = fc.constantFrom(
       ...['word', ' ', '\n', '<b>', '<br>', '&amp;', '"', '日本語', '😀', 'Prompted '],
-      ...['<div class="outer-cell">', 'Attached 1 file.', 'Jul 26, 2025, 1:56:37 AM CEST']
+      ...['<div class="outer-cell">', 'Attached 1 file.', 'Feb 3, 2025, 4:12:09 PM CET']
     );
     const property = fc.asyncProperty(fc.string({ unit: fragment }), async text => {
       const prompt = `Start ${text}`.trim();
@@ -55,7 +55,7 @@ describe('turns', () => {
   });
 
   it('ignores chat links and dates that a turn quotes', async () => {
-    const quotes = ['https://gemini.google.com/app/b2', 'Jul 26, 2025, 1:56:37 AM CEST'];
+    const quotes = ['https://gemini.google.com/app/b2', 'Feb 3, 2025, 4:12:09 PM CET'];
     const answers = [`<p>See<br>${quotes.join('<br>')}<br></p>`];
 
     expect(
@@ -170,7 +170,7 @@ describe('labels', () => {
 
 describe('Canvas', () => {
   it('reads a document as its own conversation', async () => {
-    const content = '```js\nif (a < b) {\n\n  run();\n}\n```\nJul 26, 2025, 1:56:37 AM CEST';
+    const content = '```js\nif (a < b) {\n\n  run();\n}\n```\nFeb 3, 2025, 4:12:09 PM CET';
 
     const [, canvas] = await readBothFormats([buildTurn('Hi', 0), buildCanvas('Script', content)]);
 

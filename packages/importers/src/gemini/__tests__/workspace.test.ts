@@ -8,17 +8,17 @@ async function readChat(record: object) {
 
 it('takes the id from the file name and the other fields from the record', async () => {
   const conversation = await readChat({
-    title: 'Thread summary',
-    creation_time: '2026-08-09T17:34:00.153210+00:00',
-    last_modification_time: '2026-08-09T17:35:00Z',
-    conversation_turns: [{ user_turn: { prompt: 'Summarise' } }],
+    title: 'Glaze order',
+    creation_time: '2026-04-21T09:12:00.625400+00:00',
+    last_modification_time: '2026-04-21T09:13:00Z',
+    conversation_turns: [{ user_turn: { prompt: 'List the items' } }],
   });
 
   expect(conversation).toMatchObject({
     externalId: 'conversation_17',
-    title: 'Thread summary',
-    createdAt: '2026-08-09T17:34:00.153Z',
-    updatedAt: '2026-08-09T17:35:00.000Z',
+    title: 'Glaze order',
+    createdAt: '2026-04-21T09:12:00.625Z',
+    updatedAt: '2026-04-21T09:13:00.000Z',
   });
 });
 
@@ -38,8 +38,8 @@ it('keeps array order regardless of turn_index', async () => {
 
 it('reads the thoughts, cards, images and citations of a system_turn', async () => {
   const systemTurn = {
-    model_thoughts: [{ headline: 'Reading', description: 'Looking for the date.' }],
-    text: [{ data: 'Friday.' }, { cards: [{ content: 'A draft' }] }],
+    model_thoughts: [{ headline: 'Counting', description: 'Adding up the jars.' }],
+    text: [{ data: 'Twelve.' }, { cards: [{ content: 'A draft' }] }],
     images: [{}],
     citations: [{ url: 'https://example.com/plan', display_text: 'Plan' }],
   };
@@ -47,10 +47,10 @@ it('reads the thoughts, cards, images and citations of a system_turn', async () 
   const { messages } = await readChat({ conversation_turns: [{ system_turn: systemTurn }] });
 
   expect(messages).toEqual([
-    { role: 'assistant', kind: 'reasoning', content: '**Reading**\n\nLooking for the date.' },
+    { role: 'assistant', kind: 'reasoning', content: '**Counting**\n\nAdding up the jars.' },
     {
       role: 'assistant',
-      content: 'Friday.\n\nA draft\n\n[Image]\n\n**Sources**\n\n- [Plan](https://example.com/plan)',
+      content: 'Twelve.\n\nA draft\n\n[Image]\n\n**Sources**\n\n- [Plan](https://example.com/plan)',
     },
   ]);
 });

@@ -31,7 +31,7 @@ function asCanvas(record: ActivityRecord): Canvas | undefined {
   return isDocument ? { record, title: heading, document } : undefined;
 }
 
-/** A record with an answer or a chat link is a turn, even if its label is unknown. */
+/** Identifies a turn in any account language, by its `answer` or its `chatIds`. */
 function hasTurnContent({ answer, chatIds, title }: ActivityRecord): boolean {
   if (answer) return true;
   const label = title.trim();

@@ -1,4 +1,5 @@
 import { decodeHTML } from 'entities/decode';
+import { findMatchEnd } from '../../core';
 
 const SLASH = 0x2f;
 const GREATER_THAN = 0x3e;
@@ -13,12 +14,6 @@ export interface HtmlHandler {
   onOpenTag(name: string, attributes: string): void;
   onCloseTag(name: string): void;
   onText(text: string): void;
-}
-
-/** The index after the match of the sticky `pattern` at `startIndex`, or -1. */
-function findMatchEnd(pattern: RegExp, html: string, startIndex: number): number {
-  pattern.lastIndex = startIndex;
-  return pattern.test(html) ? pattern.lastIndex : -1;
 }
 
 function findTagEnd(html: string, nameEnd: number): number {
