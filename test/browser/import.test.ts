@@ -1,4 +1,4 @@
-import { chatgptRecord, chatgptZip, claudeZip, looseFile } from '../fixtures';
+import { buildChatGptRecord, chatgptZip, claudeZip, looseFile } from '../fixtures';
 import { findSeriousViolations } from '../support/accessibility';
 import { expect, test } from '../support/browser-test';
 import { dropFile } from '../support/gestures';
@@ -96,8 +96,8 @@ test.for(['light', 'dark'] as const)(
       theme,
     });
     const records = [
-      chatgptRecord({ title: 'Whole', turns: ['Q', 'A'] }),
-      { ...chatgptRecord({ title: 'Torn', turns: [] }), mapping: 7 },
+      buildChatGptRecord({ title: 'Whole', turns: ['Q', 'A'] }),
+      { ...buildChatGptRecord({ title: 'Torn', turns: [] }), mapping: 7 },
     ];
 
     await pickFile(page, 'Import from ChatGPT', looseFile('conversations.json', records));

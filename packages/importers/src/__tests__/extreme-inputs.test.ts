@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { IMPORTER_IDS } from '..';
 import { MARKUP_FRAGMENTS } from './support/markup-fragments';
-import { chatgptRecord, claudeRecord, conversationsOf, looseFile } from './support/read';
+import { buildChatGptRecord, buildClaudeRecord, conversationsOf, looseFile } from './support/read';
 
 const HEAP_LIMIT_MB = 160;
 const SCRIPT = fileURLToPath(new URL('support/read-extreme-inputs.ts', import.meta.url));
@@ -46,8 +46,8 @@ describe(`with a heap of ${HEAP_LIMIT_MB} MB`, () => {
 
 // A scan that is quadratic in an answer's length would exceed the test's timeout.
 it.each([
-  ['chatgpt', chatgptRecord, '<box gap={1}>\n:::writing\n\ue200a\ue201'],
-  ['claude', claudeRecord, '<ant'],
+  ['chatgpt', buildChatGptRecord, '<box gap={1}>\n:::writing\n\ue200a\ue201'],
+  ['claude', buildClaudeRecord, '<ant'],
 ] as const)(
   'the %s importer reads answers that repeat one markup fragment',
   async (importerId, buildRecord, opening) => {

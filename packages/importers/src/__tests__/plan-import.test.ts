@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { planImport, type ExportFile } from '..';
 import {
-  chatgptRecord,
+  buildChatGptRecord,
   chatgptZip,
   claudeZip,
   collect,
@@ -18,7 +18,7 @@ import {
 const MB = 1024 * 1024;
 const NOT_CHATGPT = "This doesn't look like a ChatGPT export";
 const chat = { title: 'Glazes', turns: ['Which glaze?', 'Celadon.'] };
-const json = JSON.stringify([chatgptRecord(chat)]);
+const json = JSON.stringify([buildChatGptRecord(chat)]);
 
 const entry = (path: string, claims: Partial<ExportFile> = {}, text = json) => ({
   ...fileInPieces(path, text, [65_536]),

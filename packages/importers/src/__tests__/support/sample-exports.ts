@@ -4,7 +4,7 @@ import { assistant, marker, tool, user } from '../../chatgpt/__tests__/support/m
 import { buildTurn, serializeHtml, serializeJson } from '../../gemini/__tests__/support/takeout';
 import { buildLmStudioChat } from '../../lm-studio/__tests__/support/builders';
 import { buildOpenWebUiRecord } from '../../open-webui/__tests__/support/builders';
-import { chatgptRecord, chatgptTree, claudeRecord, fileInPieces } from './read';
+import { buildChatGptRecord, buildChatGptTree, buildClaudeRecord, fileInPieces } from './read';
 
 /** A valid file of one format, for the tests that every importer must pass. */
 export interface SampleExport {
@@ -72,8 +72,8 @@ const samplesByImporter: Record<ImporterId, Omit<SampleExport, 'importerId'>[]> 
       name: 'ChatGPT',
       path: 'conversations.json',
       content: [
-        { id: 'a', title: 'First', ...chatgptTree(chatgptMessages) },
-        chatgptRecord({ title: 'Second', turns: TURNS }),
+        { id: 'a', title: 'First', ...buildChatGptTree(chatgptMessages) },
+        buildChatGptRecord({ title: 'Second', turns: TURNS }),
         {
           id: 'branches without times',
           mapping: {
@@ -91,9 +91,9 @@ const samplesByImporter: Record<ImporterId, Omit<SampleExport, 'importerId'>[]> 
       name: 'Claude',
       path: 'conversations.json',
       content: [
-        { ...claudeRecord({ title: 'First', turns: [] }), chat_messages: claudeMessages },
-        claudeRecord({ title: 'Second', turns: TURNS }),
-        claudeRecord({ title: 'Third', turns: TURNS }),
+        { ...buildClaudeRecord({ title: 'First', turns: [] }), chat_messages: claudeMessages },
+        buildClaudeRecord({ title: 'Second', turns: TURNS }),
+        buildClaudeRecord({ title: 'Third', turns: TURNS }),
       ],
       conversationCount: 3,
     },

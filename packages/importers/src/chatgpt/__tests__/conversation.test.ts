@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { chatgptRecord, chatgptTree } from '../../__tests__/support/read';
+import { buildChatGptRecord, buildChatGptTree } from '../../__tests__/support/read';
 import { findBranchMessages, readConversation } from '../conversation';
 import { assistant, marker, multimodal, system, text, tool, user } from './support/messages';
 
@@ -9,14 +9,16 @@ const contents = (record: object) => readRecord(record).messages.map(message => 
 
 /** What follows an opening prompt, as `[role or kind, content]`. */
 const shown = (...messages: object[]) =>
-  readRecord(chatgptTree([user('Hello'), ...messages]))
+  readRecord(buildChatGptTree([user('Hello'), ...messages]))
     .messages.slice(1)
     .map(({ role, kind, content }) => [kind ?? role, content]);
 
 describe('a conversation', () => {
   it('keeps its id, title, times and models', () => {
     const chat = { id: 'c1', title: 'Glazes', model: 'gpt-5', turns: ['Which?', 'Celadon.'] };
-    expect(readRecord(chatgptRecord({ ...chat, createdAt: '2026-03-01T10:00:00.250Z' }))).toEqual({
+    expect(
+      readRecord(buildChatGptRecord({ ...chat, createdAt: '2026-03-01T10:00:00.250Z' }))
+    ).toEqual({
       externalId: 'c1',
       title: 'Glazes',
       model: 'gpt-5',
@@ -37,16 +39,16 @@ describe('a conversation', () => {
   it('takes the last model that answered, and never `auto`', () => {
     const by = (model_slug: string) => assistant('A', { metadata: { model_slug } });
     const mixed = readRecord({
-      ...chatgptTree([by('gpt-4'), by('o3'), by('auto')]),
+      ...buildChatGptTree([by('gpt-4'), by('o3'), by('auto')]),
       default_model_slug: 'gpt-4o',
     });
     expect(mixed.model).toBe('o3');
     expect(mixed.messages.map(message => message.model)).toEqual(['gpt-4', 'o3', undefined]);
-    expect(readRecord({ ...chatgptTree([by('auto')]), default_model_slug: 'gpt-4o' }).model).toBe(
-      'gpt-4o'
-    );
     expect(
-      readRecord({ ...chatgptTree([by('auto')]), default_model_slug: 'auto' }).model
+      readRecord({ ...buildChatGptTree([by('auto')]), default_model_slug: 'gpt-4o' }).model
+    ).toBe('gpt-4o');
+    expect(
+      readRecord({ ...buildChatGptTree([by('auto')]), default_model_slug: 'auto' }).model
     ).toBeNull();
   });
 });

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import {
-  chatgptRecord,
+  buildChatGptRecord,
   conversationsOf,
   looseFile,
   outcomesOf,
@@ -12,7 +12,7 @@ import {
 import { assistant } from './support/messages';
 
 const record = (id: string, turns = ['Ask', 'Answer']) =>
-  chatgptRecord({ id, title: id, createdAt: '2026-03-01T10:00:00Z', turns });
+  buildChatGptRecord({ id, title: id, createdAt: '2026-03-01T10:00:00Z', turns });
 const idsIn = async (file: TestFile) =>
   (await conversationsOf('chatgpt', file)).map(conversation => conversation.externalId);
 

@@ -1,7 +1,7 @@
 import { expect, it, vi } from 'vitest';
 import type { ExportFile } from '../..';
 import {
-  chatgptTree,
+  buildChatGptTree,
   conversationsOf,
   fileInPieces,
   outcomesOf,
@@ -20,7 +20,7 @@ const createEntry = (path: string, text: string, overrides: Partial<ExportFile> 
 /** An export with one conversation for each of `attachments`. */
 function createExport(attachments: object[], ...entries: ExportFile[]) {
   const records = attachments.map(attachment =>
-    chatgptTree([user('Sum up', { metadata: { attachments: [attachment] } })])
+    buildChatGptTree([user('Sum up', { metadata: { attachments: [attachment] } })])
   );
   const shard = createEntry('conversations.json', JSON.stringify(records));
   return createEntry('export.zip', 'PK\x03\x04', { listZip: async () => [shard, ...entries] });

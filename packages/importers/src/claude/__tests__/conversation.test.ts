@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { CLAUDE_ROOT, claudeRecord } from '../../__tests__/support/read';
+import { CLAUDE_ROOT, buildClaudeRecord } from '../../__tests__/support/read';
 import { readConversation } from '../conversation';
 
 const read = (chat_messages: object[], rest = {}) =>
@@ -25,7 +25,7 @@ it('keeps the id, title and times, and names a model only if the file does', () 
     createdAt: '2026-03-01T10:00:00.250Z',
     turns: ['Which?', 'Celadon.'],
   };
-  expect(readConversation(claudeRecord(chat)).conversation).toEqual({
+  expect(readConversation(buildClaudeRecord(chat)).conversation).toEqual({
     externalId: 'c1',
     title: 'Glazes',
     model: null,
@@ -40,8 +40,8 @@ it('keeps the id, title and times, and names a model only if the file does', () 
 });
 
 it('counts a chat with no messages, or with blanked ones, as blank', () => {
-  expect(readConversation(claudeRecord({ title: 'A', turns: [] }))).toEqual({ type: 'blank' });
-  expect(readConversation(claudeRecord({ title: '', turns: ['', ' '] }))).toEqual({
+  expect(readConversation(buildClaudeRecord({ title: 'A', turns: [] }))).toEqual({ type: 'blank' });
+  expect(readConversation(buildClaudeRecord({ title: '', turns: ['', ' '] }))).toEqual({
     type: 'blank',
   });
 });

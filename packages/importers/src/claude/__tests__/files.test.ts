@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { planImport } from '../..';
 import {
-  claudeRecord,
+  buildClaudeRecord,
   looseFile,
   readPart,
   refusalOf,
@@ -10,7 +10,7 @@ import {
 } from '../../__tests__/support/read';
 
 const chatOf = (owner: string, day: number) =>
-  claudeRecord({
+  buildClaudeRecord({
     owner,
     title: `${owner} ${day}`,
     createdAt: `2026-03-0${day}`,

@@ -1,7 +1,7 @@
 import { ApiError, UnreachableError } from '@aforesaid/contract';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createMemoryApi } from '../../../../../../dev/memory';
-import { chatgptRecord, claudeRecord } from '../../../../../../test/fixtures';
+import { buildChatGptRecord, buildClaudeRecord } from '../../../../../../test/fixtures';
 import { createDevice } from '../../../api/__tests__/support/device';
 import { createProcessLocks } from '../../../platform/native/process-locks';
 import { createImportJournal } from '../import-journal';
@@ -11,7 +11,9 @@ beforeEach(() => void vi.useFakeTimers({ toFake: ['setTimeout'] }));
 afterEach(() => void vi.useRealTimers());
 
 const chats = (count: number) =>
-  Array.from({ length: count }, (_, n) => chatgptRecord({ title: `Chat ${n}`, turns: ['Q', 'A'] }));
+  Array.from({ length: count }, (_, n) =>
+    buildChatGptRecord({ title: `Chat ${n}`, turns: ['Q', 'A'] })
+  );
 
 function fileOf(records: unknown) {
   const text = JSON.stringify(records);
@@ -49,8 +51,8 @@ describe('runImport', () => {
   it('counts every conversation of the file once', async () => {
     const { run, device } = setUp();
     const onProgress = vi.fn();
-    const blank = chatgptRecord({ title: 'Blank', turns: [] });
-    const broken = { ...chatgptRecord({ title: 'Broken', turns: [] }), mapping: 7 };
+    const blank = buildChatGptRecord({ title: 'Blank', turns: [] });
+    const broken = { ...buildChatGptRecord({ title: 'Broken', turns: [] }), mapping: 7 };
 
     const { records, error } = await run([...chats(120), blank, broken], { onProgress });
 
@@ -129,7 +131,7 @@ describe('runImport', () => {
   it("lists another card's export as failed, with advice", async () => {
     const { run, server } = setUp();
 
-    await run([claudeRecord({ title: 'Glazes', turns: ['Q', 'A'] })]);
+    await run([buildClaudeRecord({ title: 'Glazes', turns: ['Q', 'A'] })]);
 
     const [record] = await server.listImports();
     expect(record.status).toBe('failed');
@@ -139,7 +141,7 @@ describe('runImport', () => {
   it("imports only the chosen person's chats from a team export", async () => {
     const { run, server } = setUp();
     const team = ['mine', 'theirs'].map(owner =>
-      claudeRecord({ title: owner, turns: ['Q', 'A'], owner })
+      buildClaudeRecord({ title: owner, turns: ['Q', 'A'], owner })
     );
 
     await run(team, {
