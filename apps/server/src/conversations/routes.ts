@@ -1,4 +1,5 @@
 import { conversationSchema } from '@aforesaid/contract';
+import { compress } from 'hono/compress';
 import { notFound } from '../http/errors';
 import { idParams, jsonReply } from '../http/openapi';
 import { createRouter, userRoute, type Router } from '../http/router';
@@ -6,10 +7,14 @@ import type { Services } from '../services';
 import { readConversations, toConversation } from './read';
 import { deleteConversations } from './write';
 
+/** A smaller response fits TCP's initial congestion window, so compressing it saves no time. */
+const COMPRESSION_THRESHOLD_BYTES = 12 * 1024;
+
 const read = userRoute({
   method: 'get',
   path: '/conversations/{id}',
   summary: 'Read a conversation',
+  middleware: [compress({ threshold: COMPRESSION_THRESHOLD_BYTES })],
   request: { params: idParams },
   responses: { 200: jsonReply(conversationSchema, 'With all its messages, in order.') },
 });
@@ -31,7 +36,10 @@ export function conversationRoutes({ db }: Services): Router {
       access: 'read',
     });
     if (!stored) throw notFound('conversation');
-    return c.json(toConversation(stored), 200);
+    const conversation = toConversation(stored);
+    // `compress` compares its threshold with Content-Length, which `c.json` does not set.
+    c.header('Content-Length', String(Buffer.byteLength(JSON.stringify(conversation))));
+    return c.json(conversation, 200);
   });
 
   router.openapi(remove, async c => {

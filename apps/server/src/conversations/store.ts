@@ -24,15 +24,22 @@ interface Known {
   contentHash: string;
 }
 
-/** Waits for other batches that hold any of these conversations, and says which are stored. */
-async function claim(tx: Transaction, source: Source, copies: Copy[]): Promise<Known[]> {
+/**
+ * Locks the external ids of `copies` and returns the stored ones. Unchanged rows are locked too,
+ * because adoption updates them, and every writer must lock rows before search segments.
+ */
+async function lockConversations(
+  tx: Transaction,
+  source: Source,
+  copies: Copy[]
+): Promise<Known[]> {
   const externalIds = copies.map(({ externalId }) => externalId);
   const [, known] = await Promise.all([
     // Gemini's turns move between conversations, so its batches can't run side by side.
     lockNames(tx, source === 'gemini' ? [source] : externalIds.map(id => `${source} ${id}`)),
     tx.query<Known>(
       `SELECT id, external_id AS "externalId", content_hash AS "contentHash"
-       FROM conversations WHERE source = $1 AND external_id = ANY ($2)`,
+       FROM conversations WHERE source = $1 AND external_id = ANY ($2) FOR UPDATE`,
       [source, externalIds]
     ),
   ]);
@@ -62,7 +69,7 @@ export async function storeCopies(
   to: Destination
 ): Promise<StoreResult[]> {
   const { source } = to;
-  const known = await claim(tx, source, copies);
+  const known = await lockConversations(tx, source, copies);
   const ids = new Map(known.map(({ externalId, id }) => [externalId, id]));
   const changed = withoutUnchanged(copies, known);
   const stored = await readForUpdate(tx, [
