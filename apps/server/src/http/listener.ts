@@ -4,7 +4,8 @@ import http from 'node:http';
 import https from 'node:https';
 import type { AddressInfo } from 'node:net';
 import { addAbortSignal } from 'node:stream';
-import { getRequestListener } from '@hono/node-server';
+import { finished } from 'node:stream/promises';
+import { getRequestListener, type HttpBindings } from '@hono/node-server';
 import type { Config } from '../config';
 import { SetupError } from '../setup-error';
 import type { Router } from './router';
@@ -31,16 +32,31 @@ function createServer(tls: Config['tls']): http.Server {
   }
 }
 
+/** Resolves when the rest of the body has arrived, or after DISCARD_TIMEOUT_MS. Never rejects. */
+async function discardBody(request: http.IncomingMessage): Promise<void> {
+  if (request.readableEnded) return;
+  request.removeAllListeners('data').resume();
+  if (request.complete) return;
+  addAbortSignal(AbortSignal.timeout(DISCARD_TIMEOUT_MS), request);
+  await finished(request).catch(() => {});
+}
+
 /**
- * Browsers send the whole body before they read the response. The adapter's cleanup closes the
- * socket after 500 ms, which on a slow link would turn a 401, 413 or 429 into a network error.
+ * Most clients send the whole body before they read the response, so closing the socket earlier
+ * turns a 401, 413 or 429 into a network error. The adapter's own cleanup closes it after 500 ms.
  */
-function discardRefusedUpload(request: http.IncomingMessage, response: http.ServerResponse): void {
-  response.once('finish', () => {
-    if (request.readableEnded) return;
-    request.removeAllListeners('data').resume();
-    if (!request.complete) addAbortSignal(AbortSignal.timeout(DISCARD_TIMEOUT_MS), request);
-  });
+function createRequestListener(app: Router): http.RequestListener {
+  return getRequestListener(
+    async (request, bindings) => {
+      const { incoming, outgoing } = bindings as HttpBindings;
+      outgoing.once('finish', () => void discardBody(incoming));
+      const response = await app.fetch(request, bindings);
+      // With "Connection: close", Node closes the socket as soon as the response is written.
+      if (!outgoing.shouldKeepAlive) await discardBody(incoming);
+      return response;
+    },
+    { autoCleanupIncoming: false }
+  );
 }
 
 async function drain(server: http.Server): Promise<void> {
@@ -59,8 +75,7 @@ export async function listen(
   const server = createServer(tls);
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   server.timeout = SILENCE_MS;
-  server.on('request', discardRefusedUpload);
-  server.on('request', getRequestListener(app.fetch, { autoCleanupIncoming: false }));
+  server.on('request', createRequestListener(app));
   await once(server.listen(port, host), 'listening').catch((error: Error) => {
     throw new SetupError(`Check HOST and PORT: ${error.message}`);
   });

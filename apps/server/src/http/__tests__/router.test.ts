@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import { promisify } from 'node:util';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { requester } from '../../__tests__/support/http';
@@ -73,6 +74,17 @@ describe('a route', () => {
       expect(response.resume().statusCode).toBe(413);
     }
   );
+
+  it('lets a "Connection: close" client finish an oversized upload before the 413', async () => {
+    const upload = startUpload({ 'Content-Length': 32 * MB, Connection: 'close' });
+
+    const [[response]] = await Promise.all([
+      once(upload, 'response'),
+      promisify(upload.write.bind(upload, Buffer.alloc(32 * MB), 'binary'))(),
+    ]);
+
+    expect(response.resume().statusCode).toBe(413);
+  });
 
   it("frees an abandoned upload's turn", async () => {
     const headers = { 'Content-Length': MB, Expect: '100-continue' };
