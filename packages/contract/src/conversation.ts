@@ -1,9 +1,21 @@
 import { z } from 'zod';
+import { expandIsoTime } from './iso-time';
 import { LIMITS } from './limits';
 import { SOURCES } from './source';
 
 export const sourceSchema = z.enum(SOURCES);
 export const timeSchema = z.iso.datetime({ offset: true });
+
+const inputTimeSchema = z.union(
+  [
+    timeSchema,
+    z
+      .string()
+      .overwrite(text => expandIsoTime(text) ?? text)
+      .pipe(timeSchema),
+  ],
+  'Use an ISO 8601 time, such as 2026-03-01T10:00:00Z.'
+);
 
 export const roleSchema = z.enum(['user', 'assistant', 'system', 'tool']);
 export type Role = z.infer<typeof roleSchema>;
@@ -18,7 +30,7 @@ export const messageInputSchema = z.object({
   content: z.string(),
   kind: messageKindSchema.optional(),
   model: modelNameSchema.nullish(),
-  createdAt: timeSchema.nullish(),
+  createdAt: inputTimeSchema.nullish(),
 });
 export type MessageInput = z.infer<typeof messageInputSchema>;
 
@@ -27,8 +39,8 @@ export const conversationInputSchema = z.object({
   externalId: z.string().min(1).max(LIMITS.externalIdCharacters),
   title: z.string().nullish(),
   model: modelNameSchema.nullish(),
-  createdAt: timeSchema.nullish(),
-  updatedAt: timeSchema.nullish(),
+  createdAt: inputTimeSchema.nullish(),
+  updatedAt: inputTimeSchema.nullish(),
   messages: z.array(messageInputSchema),
 });
 export type ConversationInput = z.infer<typeof conversationInputSchema>;

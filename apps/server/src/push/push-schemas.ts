@@ -1,5 +1,6 @@
 import {
   conversationInputSchema,
+  expandIsoTime,
   LIMITS,
   messageKindSchema,
   roleSchema,
@@ -16,9 +17,7 @@ function parseTime(time: string | number): DateTime {
   const text = String(time).trim();
   const utc = { zone: 'utc' };
   if (typeof time === 'string' && !/^\d{9,}(\.\d+)?$/.test(text)) {
-    // Luxon would take a time of day alone as today's.
-    const iso = /^\d{4}-?\d\d-?\d\d/.test(text) ? text.replace(' ', 'T') : '';
-    return DateTime.fromISO(iso, utc);
+    return DateTime.fromISO(expandIsoTime(text) ?? '', utc);
   }
   const count = Number(text);
   return DateTime.fromMillis(Math.round(count < FIRST_MILLISECONDS ? count * 1000 : count), utc);
@@ -77,6 +76,9 @@ const toolCallSchema = z
   .object({ function: z.object({ name: z.string(), arguments: toolArgumentsSchema }) })
   .transform(call => `${call.function.name}(${call.function.arguments})`);
 
+// LM Studio sends `reasoning` and Ollama `thinking`. Other tools use these keys for settings.
+const reasoningAliasSchema = z.string().nullish().catch(null);
+
 export const pushedMessageSchema = z
   .object({
     role: looseRoleSchema,
@@ -85,18 +87,23 @@ export const pushedMessageSchema = z
     model: conversationInputSchema.shape.model,
     createdAt: timeSchema,
     reasoning_content: z.string().nullish(),
+    reasoning: reasoningAliasSchema,
+    thinking: reasoningAliasSchema,
     tool_calls: z.array(z.unknown()).max(1000).pipe(z.array(toolCallSchema)).nullish(),
   })
   .refine(message => message.content != null || message.tool_calls?.length, {
     path: ['content'],
     error: CONTENT_ADVICE,
   })
-  .transform(({ role, content, kind, model, createdAt, ...extras }): MessageInput[] => [
-    // The blank ones among these are dropped with all other blank messages.
-    { role, kind: 'reasoning', content: extras.reasoning_content ?? '', model, createdAt },
-    { role, kind: kind ?? 'text', content: content ?? '', model, createdAt },
-    { role: 'tool', content: extras.tool_calls?.join('\n') ?? '', createdAt },
-  ]);
+  .transform(({ role, content, kind, model, createdAt, ...extras }): MessageInput[] => {
+    const reasoning = extras.reasoning_content || extras.reasoning || extras.thinking;
+    // `toCopy` drops the blank ones.
+    return [
+      { role, kind: 'reasoning', content: reasoning ?? '', model, createdAt },
+      { role, kind: kind ?? 'text', content: content ?? '', model, createdAt },
+      { role: 'tool', content: extras.tool_calls?.join('\n') ?? '', createdAt },
+    ];
+  });
 
 /** Everything but the messages, which are checked one by one. */
 export const pushedDetailsSchema = conversationInputSchema

@@ -18,6 +18,15 @@ export function createPushError(problems: PushProblem[]): ApiError {
   return new ApiError(422, 'invalid_request', message, problems);
 }
 
+function listBlankMessages(conversation: number, messageCount: number): PushProblem[] {
+  return Array.from({ length: messageCount }, (_, message) => ({
+    conversation,
+    message,
+    path: `conversations[${conversation}].messages[${message}].content`,
+    reason: 'Every message is blank. At least one needs content.',
+  }));
+}
+
 /** Validates and normalizes a push. Throws one ApiError that lists every invalid index. */
 export function readPush(conversations: unknown[]): Copy[] {
   if (conversations.length > LIMITS.pushConversations) {
@@ -39,10 +48,15 @@ export function readPush(conversations: unknown[]): Copy[] {
       return data;
     };
 
+    const earlierProblemCount = problems.length;
     const details = check(pushedDetailsSchema, value);
     const items = check(messageListSchema, value)?.messages ?? [];
     const messages = items.flatMap((item, index) => check(pushedMessageSchema, item, index) ?? []);
     const copy = toCopy({ ...details, externalId: details?.externalId ?? '', messages });
+    if (copy.messages.length === 0 && problems.length === earlierProblemCount) {
+      const listedCount = Math.min(items.length, PROBLEMS_LISTED - problems.length);
+      problems.push(...listBlankMessages(conversation, listedCount));
+    }
     if (copy.externalId.trim()) return copy;
     return { ...copy, externalId: `sha256:${hashMessages(copy.messages)}` };
   });

@@ -58,6 +58,17 @@ describe('a batch', () => {
     expect(getContents(stored?.messages)).toEqual(contents);
   });
 
+  it.each([
+    '2026-03-01',
+    '2026-03-01T00:00Z',
+    '2026-03-01T00:00:00',
+    '2026-03-01T02:00:00+0200',
+    '2026-03-01 02:00:00.000000+02',
+  ])('accepts the ISO 8601 timestamp %s', async createdAt => {
+    await client.runImport([createConversation('a', { createdAt })]);
+    expect(await client.searchArchive()).toMatchObject([{ createdAt: '2026-03-01T00:00:00.000Z' }]);
+  });
+
   it('removes NUL characters and repairs lone surrogates', async () => {
     const text = 'a\0b\ud800';
     const fields = { title: text, model: text, messages: [createPrompt(text)] };

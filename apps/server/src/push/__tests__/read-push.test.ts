@@ -18,8 +18,21 @@ describe('content', () => {
     expect(readMessage({ role: 'user', content })).toMatchObject([{ content: expected }]);
   });
 
-  it.each([[undefined], [null], [42], [{ text: 'one' }], [[42]]])('is rejected as %j', content => {
+  it.each([[undefined], [null], [42], [true], [{ text: 'one' }], [[42]], [[{ type: 'text' }]]])(
+    'is rejected as %j',
+    content => {
+      const messages = [createPrompt('prompt'), { role: 'assistant', content }];
+      expect(() => readConversation({ messages })).toThrow('messages[1].content');
+    }
+  );
+
+  it.each([[''], [' \n'], ['\0'], [[]]])('is rejected as %j if no message has text', content => {
     expect(() => readMessage({ role: 'user', content })).toThrow('messages[0].content');
+  });
+
+  it('is dropped if it is blank and another message has text', () => {
+    const messages = [createPrompt('prompt'), { role: 'assistant', content: '' }];
+    expect(readConversation({ messages }).messages).toMatchObject([{ content: 'prompt' }]);
   });
 });
 
@@ -38,10 +51,8 @@ describe('a role', () => {
 });
 
 describe('an OpenAI-style assistant message', () => {
-  it('stores reasoning_content as a reasoning message', () => {
-    expect(
-      readMessage({ role: 'assistant', content: '4', reasoning_content: '2+2' })
-    ).toMatchObject([
+  it.each(['reasoning_content', 'reasoning', 'thinking'])('stores %s as reasoning', field => {
+    expect(readMessage({ role: 'assistant', content: '4', [field]: '2+2' })).toMatchObject([
       { kind: 'reasoning', content: '2+2' },
       { kind: 'text', content: '4' },
     ]);
