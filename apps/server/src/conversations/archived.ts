@@ -1,7 +1,6 @@
-import { LIMITS, type ConversationInput } from '@aforesaid/contract';
-import { leading } from '@aforesaid/text';
-import { shorten, type CleanMessage, type Copy } from './copy';
-import { isPrompt } from './turns';
+import { deriveTitle, LIMITS, type ConversationInput } from '@aforesaid/contract';
+import { exceededJsonLimit } from '../http/json-shape';
+import type { Copy } from './copy';
 
 /** A conversation as the archive holds it: a copy with its gaps filled. */
 export interface Archived extends Copy {
@@ -12,23 +11,16 @@ export interface Archived extends Copy {
   isUpdatedAtStated: boolean;
 }
 
-const PROMPT_TITLE_CHARACTERS = 80;
 /** JSON escapes a control character as \u0000. */
 const MAX_JSON_BYTES_PER_CHARACTER = 6;
 /** Upper bounds on the characters that keys and metadata add to the message content. */
 const MAX_OVERHEAD_CHARACTERS = { conversation: 4000, message: LIMITS.modelCharacters + 100 };
 
-export function titleFromPrompt(messages: CleanMessage[]): string {
-  const prompt = (messages.find(isPrompt) ?? messages[0])?.content ?? '';
-  const opening = leading(prompt.trim(), 1000);
-  return shorten(opening.replace(/\s+/g, ' ').trimEnd(), PROMPT_TITLE_CHARACTERS);
-}
-
 export function withDefaults(copy: Copy, now: string): Archived {
   const times = copy.messages.flatMap(({ createdAt }) => createdAt ?? []).sort();
   return {
     ...copy,
-    title: copy.title ?? titleFromPrompt(copy.messages),
+    title: copy.title ?? deriveTitle(copy.messages),
     createdAt: copy.createdAt ?? times[0] ?? copy.updatedAt ?? now,
     updatedAt: copy.updatedAt ?? times.at(-1) ?? copy.createdAt ?? now,
     isUpdatedAtStated: copy.updatedAt !== null,
@@ -49,7 +41,7 @@ export function toArchiveLine(conversation: Archived): string {
   return `${JSON.stringify(line)}\n`;
 }
 
-/** True if the archive line exceeds LIMITS.conversationBytes, which would prevent a restore. */
+/** True if a restore of the archive line would exceed LIMITS.conversationBytes or JSON_LIMITS. */
 export function exceedsSizeLimit(conversation: Archived): boolean {
   const maxCharacters = conversation.messages.reduce(
     (sum, { content }) => sum + content.length + MAX_OVERHEAD_CHARACTERS.message,
@@ -57,5 +49,10 @@ export function exceedsSizeLimit(conversation: Archived): boolean {
   );
   // The bound avoids serializing all but the largest conversations.
   if (maxCharacters * MAX_JSON_BYTES_PER_CHARACTER <= LIMITS.conversationBytes) return false;
-  return new TextEncoder().encode(toArchiveLine(conversation)).length > LIMITS.conversationBytes;
+  const line = toArchiveLine(conversation);
+  const batchBody = `{"batchId":"","conversations":[${line}]}`;
+  return (
+    new TextEncoder().encode(line).length > LIMITS.conversationBytes ||
+    exceededJsonLimit(batchBody) !== null
+  );
 }

@@ -1,10 +1,11 @@
-import type { Source } from '@aforesaid/contract';
-import { titleFromPrompt, toArchiveLine, withDefaults, type Archived } from './archived';
+import { deriveTitle, type Source } from '@aforesaid/contract';
+import { toArchiveLine, withDefaults, type Archived } from './archived';
 import type { Copy } from './copy';
+import { findExpiredTurns, restoreExpiredTurns } from './expired-turns';
 import { mergeTurn } from './merge-turn';
 import { pairTurns } from './pairing';
 import { isBlanked, onlyOmitsMessages } from './stale';
-import { joinTurns, promptSecond, splitTurns, type Turn } from './turns';
+import { answersOf, joinTurns, splitTurns, type Turn } from './turns';
 
 export interface MergeContext {
   source: Source;
@@ -12,33 +13,21 @@ export interface MergeContext {
   now: string;
 }
 
-/** The stored turns from before the copy's first prompt, which Google has since expired. */
-function expiredTurns(stored: Turn[], incoming: Turn[]): Turn[] {
-  const first = incoming[1];
-  if (!first) return [];
-  const start = promptSecond(first);
-  const counterpart = pairTurns(stored, incoming).get(first);
-  const end = stored.findIndex(turn => {
-    const second = promptSecond(turn);
-    return start === null || second === null ? turn === counterpart : second >= start;
-  });
-  const expired = end < 0 ? stored : stored.slice(0, end);
-  // An export whose time zone was misread holds the same turns, only later.
-  const isRepeated = expired.every(
-    ({ prompt }, index) => prompt?.content === incoming[index]?.prompt?.content
-  );
-  return isRepeated ? [] : expired;
+/** Answers that precede the first prompt are gone if `incoming` has no message there. */
+function isRemoved(stored: Turn, incoming: Turn): boolean {
+  return incoming.messages.length === 0 && answersOf(stored).length > 0;
 }
 
 /** The copy, plus whatever only the archive still has. */
-function withKeptMessages(stored: Archived, copy: Copy, source: Source): Copy {
+function addKeptMessages(stored: Archived, copy: Copy, source: Source): Copy {
   const storedTurns = splitTurns(stored.messages);
   const turns = splitTurns(copy.messages);
-  const expired = source === 'gemini' ? expiredTurns(storedTurns, turns) : [];
+  const expired = source === 'gemini' ? findExpiredTurns(storedTurns, turns) : [];
   const pairs = pairTurns(storedTurns.slice(expired.length), turns);
   const messages = turns.flatMap(turn => {
     const counterpart = pairs.get(turn);
-    return counterpart ? mergeTurn(counterpart, turn) : turn.messages;
+    if (!counterpart || isRemoved(counterpart, turn)) return turn.messages;
+    return mergeTurn(counterpart, turn);
   });
   if (expired.length === 0) return { ...copy, messages };
   // The copy takes its title and date from what it believes is the first turn.
@@ -60,7 +49,9 @@ export function mergeCopy(
 
   // The two can be ordered only if both have an explicit updatedAt.
   const updatedAt = (stored.isUpdatedAtStated ? copy.updatedAt : null) ?? stored.updatedAt;
-  if (updatedAt < stored.updatedAt) return null;
+  if (updatedAt < stored.updatedAt) {
+    return source === 'gemini' ? restoreExpiredTurns(stored, copy) : null;
+  }
 
   if (updatedAt === stored.updatedAt && onlyOmitsMessages(stored.messages, copy.messages)) {
     // A Gemini title is derived from the first prompt, so a different one is not a rename.
@@ -68,11 +59,11 @@ export function mergeCopy(
     return title === stored.title ? null : { ...stored, title };
   }
 
-  const { title, model, createdAt, messages } = withKeptMessages(stored, copy, source);
-  const hasOwnTitle = stored.title !== titleFromPrompt(stored.messages);
+  const { title, model, createdAt, messages } = addKeptMessages(stored, copy, source);
+  const hasOwnTitle = stored.title !== deriveTitle(stored.messages);
   const merged: Archived = {
     ...stored,
-    title: title ?? (hasOwnTitle ? stored.title : titleFromPrompt(messages)),
+    title: title ?? (hasOwnTitle ? stored.title : deriveTitle(messages)),
     model: model ?? stored.model,
     createdAt: createdAt ?? stored.createdAt,
     messages,

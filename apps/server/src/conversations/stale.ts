@@ -19,15 +19,18 @@ function isUpload({ role, kind, content }: CleanMessage): boolean {
   return role === 'user' && (kind === 'attachment' || FILE_PLACEHOLDER.test(content));
 }
 
+function selectDialogue(messages: CleanMessage[]): CleanMessage[] {
+  return messages.filter(message => message.role !== 'system' && !isUpload(message));
+}
+
 /**
  * Claude blanks a deleted chat and advances its `updatedAt`, but can leave uploads or prompts.
- * True if `incoming` has only user messages and, uploads aside, only omits stored messages.
+ * True if, uploads and system messages aside, `incoming` has only prompts and only omits messages.
  */
 export function isBlanked(stored: CleanMessage[], incoming: CleanMessage[]): boolean {
-  const excludeUploads = (messages: CleanMessage[]): CleanMessage[] =>
-    messages.filter(message => !isUpload(message));
+  const dialogue = selectDialogue(incoming);
   return (
-    incoming.every(({ role }) => role === 'user') &&
-    onlyOmitsMessages(excludeUploads(stored), excludeUploads(incoming))
+    dialogue.every(({ role }) => role === 'user') &&
+    onlyOmitsMessages(selectDialogue(stored), dialogue)
   );
 }

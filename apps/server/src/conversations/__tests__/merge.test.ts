@@ -17,6 +17,7 @@ import {
   getContents,
   getTimestamp,
 } from '../../__tests__/support/conversations';
+import type { Archived } from '../archived';
 import { toCopy } from '../copy';
 import { mergeCopy } from '../merge';
 
@@ -25,6 +26,7 @@ type Version = Partial<ConversationInput>;
 const OLDER = getTimestamp(50);
 const NEWER = getTimestamp(200);
 const NOW = getTimestamp(1000);
+const SYSTEM_MESSAGE: MessageInput = { role: 'system', content: 'instructions' };
 
 const createCopy = (version: Version) => toCopy(createConversation('a', version));
 
@@ -50,6 +52,11 @@ describe('the first copy', () => {
   it('defaults its title to the first prompt', () => {
     const messages = [createAnswer('Hello'), createPrompt('  Explain\n\nlookahead ')];
     expect(storeVersion({ title: ' ', messages })?.title).toBe('Explain lookahead');
+  });
+
+  it('leaves attachments and image placeholders out of its default title', () => {
+    const messages = [createAttachment('file text'), createPrompt('[Image]\nWhat is this?')];
+    expect(storeVersion({ title: null, messages })?.title).toBe('What is this?');
   });
 
   it('defaults its timestamps to those of its messages', () => {
@@ -132,6 +139,25 @@ describe('a newer copy', () => {
   ])('replaces the messages when it %s', (_, incoming) => {
     expect(mergeNewer(createTurns(1, 2), incoming)).toEqual(getContents(incoming));
   });
+
+  it('removes an answer that preceded the first prompt', () => {
+    expect(mergeNewer([createAnswer('orphan')], createTurns(1))).toEqual(['prompt 1', 'answer 1']);
+  });
+
+  it('keeps a system message that preceded the first prompt', () => {
+    expect(mergeNewer([SYSTEM_MESSAGE, ...createTurns(1)], createTurns(1, 2))).toEqual(
+      getContents([SYSTEM_MESSAGE, ...createTurns(1, 2)])
+    );
+  });
+
+  it.each(['instructions', 'new instructions'])(
+    'is skipped if only the system message %j is not blank',
+    content => {
+      const stored = { messages: [SYSTEM_MESSAGE, ...createTurns(1)] };
+      const messages = [{ ...SYSTEM_MESSAGE, content }, createPrompt(''), createAnswer('')];
+      expect(mergeVersions(stored, { messages, updatedAt: NEWER }, 'local')).toBeNull();
+    }
+  );
 
   it('renames the conversation', () => {
     expect(mergeVersions({}, { title: 'Renamed' })?.title).toBe('Renamed');
@@ -231,9 +257,53 @@ describe('a Gemini copy', () => {
     expect(mergeVersions(stored, incoming, 'gemini')).toBeNull();
   });
 
+  it('keeps an expired turn whose prompt is repeated by its first turn', () => {
+    const expired = [createPrompt('continue', 1), createAnswer('first', 1)];
+    const incoming = [createPrompt('continue', 2), createAnswer('second', 2)];
+    expect(mergeNewer(expired, incoming, 'gemini')).toEqual(getContents([...expired, ...incoming]));
+  });
+
   it('does not duplicate turns whose timestamps are shifted by a time zone', () => {
     const shifted = [createPrompt('prompt 1', 61), createAnswer('answer 1', 61)];
     expect(mergeNewer(createTurns(1), shifted, 'gemini')).toEqual(['prompt 1', 'answer 1']);
+  });
+});
+
+describe('an older Gemini copy', () => {
+  const createExport = (...turnNumbers: number[]) => ({
+    title: `prompt ${turnNumbers[0]}`,
+    createdAt: getTimestamp(turnNumbers[0]!),
+    updatedAt: getTimestamp(turnNumbers.at(-1)!),
+    messages: createTurns(...turnNumbers),
+  });
+
+  it.each(['012', '021', '102', '120', '201', '210'])('loses no turn in import order %s', order => {
+    const exports = [createExport(1, 2), createExport(2, 3, 4), createExport(4, 5)];
+    let stored: Archived | undefined;
+    for (const index of order) {
+      const copy = createCopy(exports[Number(index)]!);
+      stored = mergeCopy(stored, copy, { source: 'gemini', now: NOW }) ?? stored;
+    }
+    expect(stored).toMatchObject(createExport(1, 2, 3, 4, 5));
+  });
+
+  it('is skipped if all its turns are stored', () => {
+    expect(mergeVersions(createExport(1, 2, 3), createExport(1, 2), 'gemini')).toBeNull();
+  });
+
+  it('is skipped if its timestamps are only shifted by a time zone', () => {
+    const messages = [createPrompt('prompt 61', 1), createAnswer('answer 61', 1)];
+    expect(mergeVersions(createExport(61), { ...createExport(1), messages }, 'gemini')).toBeNull();
+  });
+
+  it('adds a turn whose prompt repeats a stored one', () => {
+    const first = [createPrompt('continue', 1), createAnswer('first', 1)];
+    const second = [createPrompt('continue', 2), createAnswer('second', 2)];
+    const older = { messages: first, updatedAt: OLDER };
+
+    const merged = mergeVersions({ messages: second }, older, 'gemini');
+
+    expect(merged?.messages).toMatchObject([...first, ...second]);
   });
 });
 

@@ -7,6 +7,7 @@ import {
   getContents,
   getTimestamp,
 } from '../../__tests__/support/conversations';
+import { JSON_LIMITS } from '../../http/json-shape';
 import { withDefaults } from '../archived';
 import { toCopy, type Copy } from '../copy';
 import { planChanges } from '../plan';
@@ -44,6 +45,14 @@ describe('a batch', () => {
 
     expect(plan.outcomes).toEqual(['failed']);
     expect(plan.writes.length).toBe(0);
+  });
+
+  it('fails a conversation whose restore would exceed JSON_LIMITS.values', () => {
+    const valuesPerMessage = 3;
+    const messageCount = Math.floor(JSON_LIMITS.values / valuesPerMessage);
+    const copy = createCopy('a', Array(messageCount).fill(createAnswer('x')));
+
+    expect(planBatch([], [copy]).outcomes).toEqual(['failed']);
   });
 });
 
