@@ -48,7 +48,8 @@ const PUSH = {
   ],
 };
 
-const isShown = (page, text: string) => expect.poll(() => page.getByText(text).first().isVisible());
+const expectTextVisible = (page, text: string) =>
+  expect.poll(() => page.getByText(text).first().isVisible()).toBe(true);
 
 async function openWithThreeChats(product, options = {}) {
   const user = await product.createUser();
@@ -61,10 +62,10 @@ async function openWithThreeChats(product, options = {}) {
 test('1. First-run empty state', async ({ product }) => {
   const page = await product.open();
   await product.signInThroughScreen(page, 'newcomer@example.com');
-  await isShown(page, 'Import your first export').toBe(true);
+  await expectTextVisible(page, 'Import your first export');
 
   await openTab(page, 'Insights');
-  await isShown(page, 'No data yet').toBe(true);
+  await expectTextVisible(page, 'No data yet');
 });
 
 test('2. ChatGPT import', async ({ product }) => {
@@ -104,17 +105,17 @@ test('4. Matched message', async ({ product }) => {
 
 test('5. Combined filters', async ({ product }) => {
   const year = new Date().getUTCFullYear();
-  const on = (title: string, time: string) =>
+  const buildDatedChat = (title: string, time: string) =>
     buildConversation(title, 'Hello', { createdAt: `${year}-${time}Z` });
   const user = await product.createUser([
-    { source: 'chatgpt', conversations: [on('ChatGPT in March', '03-15T12:00:00')] },
+    { source: 'chatgpt', conversations: [buildDatedChat('ChatGPT in March', '03-15T12:00:00')] },
     {
       source: 'claude',
       conversations: [
-        on('Claude in February', '02-28T23:59:59'),
-        on('Claude as March begins', '03-01T00:00:00'),
-        on('Claude as March ends', '03-31T23:59:59'),
-        on('Claude in April', '04-01T00:00:00'),
+        buildDatedChat('Claude in February', '02-28T23:59:59'),
+        buildDatedChat('Claude as March begins', '03-01T00:00:00'),
+        buildDatedChat('Claude as March ends', '03-31T23:59:59'),
+        buildDatedChat('Claude in April', '04-01T00:00:00'),
       ],
     },
   ]);
@@ -170,7 +171,7 @@ test('8. User isolation', async ({ product }) => {
   for (const page of [pageOfA, pageOfB]) await getQueryField(page).fill('axolotl');
 
   expect(await pageOfB.getByTestId('match').innerText()).toBe('axolotl');
-  await isShown(pageOfA, 'No matches').toBe(true);
+  await expectTextVisible(pageOfA, 'No matches');
   expect(await readResultTitles(pageOfA)).toEqual([]);
 });
 
@@ -219,7 +220,7 @@ test('11. Account deletion', async ({ product }) => {
   await clickDialogButton(page, 'Delete account');
 
   await product.signInThroughScreen(page, user.user.email);
-  await isShown(page, 'Import your first export').toBe(true);
+  await expectTextVisible(page, 'Import your first export');
 });
 
 test('12. Offline reading', async ({ product }) => {
@@ -237,5 +238,5 @@ test('12. Offline reading', async ({ product }) => {
   for (const source of ['ChatGPT', 'Claude', 'Gemini']) {
     expect(await getButton(page, `Import from ${source}`).isDisabled()).toBe(true);
   }
-  await isShown(page, 'Importing and deleting need a connection.').toBe(true);
+  await expectTextVisible(page, 'Importing and deleting need a connection.');
 });
