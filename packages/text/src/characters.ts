@@ -13,12 +13,12 @@ const UNSPACED_SCRIPT =
   /[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}\p{sc=Hang}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmr}\p{sc=Mymr}ーｰ〆]/u;
 // Also: the soft hyphen, joiners, half-width voicing, and the tail of a decomposed Korean syllable.
 const ATTACHED = /\p{M}|\u200d|[\u00ad\u200c\u2060\uff9e\uff9f\u1160-\u11ff]/u;
-// Unicode counts this apostrophe as a letter, but people type ' for it.
-const LETTER_APOSTROPHE = '\u02bc';
+// Unicode counts these apostrophes as letters, but people type ' for them.
+const LETTER_APOSTROPHE = /[\u02bb\u02bc]/;
 
 function classify(character: string): number {
   if (ATTACHED.test(character)) return MARK;
-  if (!/[\p{L}\p{N}]/u.test(character) || character === LETTER_APOSTROPHE) return SEPARATOR;
+  if (!/[\p{L}\p{N}]/u.test(character) || LETTER_APOSTROPHE.test(character)) return SEPARATOR;
   if (UNSPACED_SCRIPT.test(character)) return UNSPACED;
   if (/\p{Ll}/u.test(character)) return LOWER;
   return /\p{Lu}/u.test(character) ? UPPER : CASELESS;

@@ -1,7 +1,8 @@
 // Accents, and the optional vowel marks of Hebrew, Arabic and Syriac. Indic and Thai marks spell
-// the word and have scripts of their own, so they stay, as kana voicing does.
+// the word and have scripts of their own, so they stay, as kana voicing does. The exception is
+// Devanagari's nukta, which people often omit.
 const OPTIONAL_MARKS =
-  /(?![\u3099-\u309a])(?=\p{M})[\p{sc=Inherited}\p{sc=Hebr}\p{sc=Arab}\p{sc=Syrc}]|\u0640/gu;
+  /(?![\u3099-\u309a])(?=\p{M})[\p{sc=Inherited}\p{sc=Hebr}\p{sc=Arab}\p{sc=Syrc}]|\u0640|\u093c/gu;
 // Decomposing a ligature can yield spaces and punctuation. The fraction slash keeps ½ apart from 12.
 const NOT_OF_A_WORD = /[^\p{L}\p{N}\p{M}\u2044]/gu;
 
@@ -23,15 +24,22 @@ const PLAIN_LETTERS: Record<string, string> = {
   '\u06cc': '\u064a', // Persian yeh
   '\u06a9': '\u0643', // Persian kaf
   '\u0629': '\u0647', // teh marbuta
+  '\u0901': '\u0902', // candrabindu
 };
 const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+/** Arabic-Indic and Persian digits. The low four bits of each code point are its value. */
+const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+/** Latin, Cyrillic and Hebrew words in which folding changes nothing but the case. */
+const UNACCENTED_WORD = /^[a-zA-Z\dа-ик-яА-ИК-Я\u05d0-\u05ea]*$/;
 
 /** The one spelling that stands for a word in every case, width and accentuation. */
 export function fold(word: string): string {
+  if (UNACCENTED_WORD.test(word)) return word.toLowerCase();
   return word
     .normalize('NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
     .replace(NOT_OF_A_WORD, '')
+    .replace(ARABIC_DIGITS, digit => String(digit.charCodeAt(0) & 0xf))
     .replace(SPECIAL_LETTERS, letter => PLAIN_LETTERS[letter] ?? letter);
 }

@@ -1,6 +1,6 @@
 import type { Source } from '@aforesaid/contract';
+import { encodeArray } from '../db/binary-array';
 import type { Transaction } from '../db/database';
-import { encodeTextArray } from '../db/text-array';
 import { buildSegments, listVectors } from '../search/indexer';
 import { addToIndex, removeFromIndex } from '../search/storage/segments';
 import type { Archived } from './archived';
@@ -48,15 +48,15 @@ function upsertConversations(tx: Transaction, rows: Row[], to: Destination): Pro
   );
 }
 
-function insertMessages(tx: Transaction, rows: Row[], vectors: string[]): Promise<unknown> {
+function insertMessages(tx: Transaction, rows: Row[], vectors: Uint8Array[]): Promise<unknown> {
   const messages = rows.flatMap(row => row.messages);
   return tx.query(
     `INSERT INTO messages
        (user_id, conversation_id, ordinal, role, kind, model, created_at, content, search_vector)
      SELECT (SELECT current_subject()),
-            conversation_id, ordinal, role, kind, model, created_at, content, vector::tsvector
+            conversation_id, ordinal, role, kind, model, created_at, content, vector
      FROM unnest($1::uuid[], $2::integer[], $3::text[], $4::text[], $5::text[], $6::timestamptz[],
-                 $7::text[], $8::text[])
+                 $7::text[], $8::tsvector[])
        AS input (conversation_id, ordinal, role, kind, model, created_at, content, vector)`,
     [
       rows.flatMap(row => row.messages.map(() => row.id)),
@@ -65,8 +65,11 @@ function insertMessages(tx: Transaction, rows: Row[], vectors: string[]): Promis
       messages.map(({ kind }) => kind),
       messages.map(({ model }) => model),
       messages.map(({ createdAt }) => createdAt),
-      encodeTextArray(messages.map(({ content }) => content)),
-      encodeTextArray(vectors),
+      encodeArray(
+        'TEXT',
+        messages.map(({ content }) => content)
+      ),
+      encodeArray('TSVECTOR', vectors),
     ]
   );
 }

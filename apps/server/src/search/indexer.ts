@@ -77,7 +77,10 @@ export function buildSegments(conversations: IndexableConversation[]): Promise<B
 }
 
 /** The `search_vector` of every message of `conversations`, in their order. */
-export function listVectors(conversations: { id: string }[], segments: BuiltSegment[]): string[] {
+export function listVectors(
+  conversations: { id: string }[],
+  segments: BuiltSegment[]
+): Uint8Array[] {
   const vectors = new Map(segments.flatMap(segment => [...segment.vectors]));
   return conversations.flatMap(({ id }) => vectors.get(id) ?? []);
 }

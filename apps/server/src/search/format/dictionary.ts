@@ -41,14 +41,3 @@ export function getWordRange(word: Pick<QueryWord, 'text' | 'prefix'>): WordRang
   );
   return [getShard(text), predecessor + MAX_CHARACTER, word.prefix ? text + MAX_CHARACTER : text];
 }
-
-/** The order of PostgreSQL's "C" collation. JavaScript's own differs for surrogate pairs. */
-export function compareCodePoints(a: string, b: string): number {
-  const sharedLength = Math.min(a.length, b.length);
-  for (let index = 0; index < sharedLength; index++) {
-    if (a.charCodeAt(index) !== b.charCodeAt(index)) {
-      return (a.codePointAt(index) ?? 0) - (b.codePointAt(index) ?? 0);
-    }
-  }
-  return a.length - b.length;
-}

@@ -4,7 +4,7 @@ import type { Term } from '@aforesaid/text';
 export const PASSAGE_CHARACTERS = 8000;
 
 /** Tokens hold no quote or backslash, so quoting them takes no escapes. */
-export const toLexeme = (word: string): string => `'${word}'`;
+const toLexeme = (word: string): string => `'${word}'`;
 
 export function toTsquery(term: Term): string {
   return term.map(word => toLexeme(word.text) + (word.prefix ? ':*' : '')).join(' <-> ');

@@ -51,8 +51,9 @@ export function writePosting(buffers: PostingBuffers, offset: number, posting: P
 export interface PostingRange {
   bytes: Buffer;
   start: number;
-  /** The successor filters, if they were fetched, start here. */
   end: number;
+  /** The offset of the first posting's successor filter, if the filters were fetched. */
+  successorsStart: number;
   /** Whether the first list is the query word's own. All others are of its completions. */
   startsWithExactWord: boolean;
 }
@@ -60,27 +61,43 @@ export interface PostingRange {
 /** A score for each text of a segment. Zero means no match. */
 export type TextScores = Uint16Array;
 
-/** Visits each posting, with its offset in `range.bytes`. Several lists may have the same text. */
-export function readPostings(
-  range: PostingRange,
-  visit: (textIndex: number, score: number, offset: number) => void
-): void {
-  const { bytes, start, end } = range;
-  let penalty = range.startsWithExactWord ? 0 : COMPLETION_PENALTY;
-  let textIndex = -1;
-  for (let offset = start; offset < end;) {
-    if (bytes[offset] === 0) {
+/** A cursor over the postings of a range. Several of its lists may have the same text. */
+export class PostingReader {
+  textIndex = -1;
+  score = 0;
+  private postingOffset = 0;
+  private nextOffset = 0;
+  private penalty = COMPLETION_PENALTY;
+
+  constructor(private readonly range: PostingRange) {
+    this.nextOffset = range.start;
+    if (range.startsWithExactWord) this.penalty = 0;
+  }
+
+  /** Sets `textIndex` and `score` to those of the next posting. Returns false if there is none. */
+  readNext(): boolean {
+    const { bytes, end } = this.range;
+    let offset = this.nextOffset;
+    if (offset < end && bytes[offset] === 0) {
       offset += LIST_TERMINATOR_BYTES;
-      penalty = COMPLETION_PENALTY;
-      textIndex = -1;
-      continue;
+      this.penalty = COMPLETION_PENALTY;
+      this.textIndex = -1;
     }
-    const postingOffset = offset;
+    if (offset >= end) return false;
+
+    this.postingOffset = offset;
     for (let shift = 0, byte = 0x80; byte > 0x7f; shift += 7) {
       byte = bytes[offset++] ?? 0;
-      textIndex += (byte & 0x7f) << shift;
+      this.textIndex += (byte & 0x7f) << shift;
     }
-    const score = (bytes[offset++] ?? 0) - penalty;
-    visit(textIndex, Math.max(score, 1), postingOffset);
+    this.score = Math.max((bytes[offset++] ?? 0) - this.penalty, 1);
+    this.nextOffset = offset;
+    return true;
+  }
+
+  /** Requires a range that was fetched with its successor filters. */
+  readSuccessorFilter(): number {
+    const { bytes, start, successorsStart } = this.range;
+    return bytes.readUInt16LE(successorsStart + this.postingOffset - start);
   }
 }

@@ -1,6 +1,6 @@
-import { compareCodePoints, getShard } from '../format/dictionary';
 import { writePosting } from '../format/postings';
 import type { Vocabulary, Word } from './vocabulary';
+import type { WordTable } from './word-table';
 
 /** Two rows fill one of PostgreSQL's 8 KB pages, and neither is moved to TOAST storage. */
 const TARGET_BLOCK_BYTES = 3800;
@@ -25,14 +25,14 @@ interface Block {
   rowBytes: number;
 }
 
-function partitionWords(words: Iterable<Word>): Block[] {
+function partitionWords({ words, table }: Vocabulary): Block[] {
   const shards: Word[][] = [];
-  for (const word of words) (shards[getShard(word.text)] ??= []).push(word);
+  for (const word of words) (shards[word.shard] ??= []).push(word);
 
   const blocks: Block[] = [];
   shards.forEach((shardWords, shard) => {
-    for (const word of shardWords.sort((a, b) => compareCodePoints(a.text, b.text))) {
-      const rowBytes = WORD_OVERHEAD_BYTES + Buffer.byteLength(word.text) + 2 * word.byteLength;
+    for (const word of shardWords.sort((a, b) => table.compareWords(a.id, b.id))) {
+      const rowBytes = WORD_OVERHEAD_BYTES + table.getByteLength(word.id) + 2 * word.byteLength;
       const block = blocks.at(-1);
       if (block?.shard === shard && block.rowBytes + rowBytes <= TARGET_BLOCK_BYTES) {
         block.words.push(word);
@@ -45,11 +45,19 @@ function partitionWords(words: Iterable<Word>): Block[] {
   return blocks;
 }
 
+function joinWords(words: Word[], table: WordTable): string {
+  const byteLength = words.reduce((sum, { id }) => sum + table.getByteLength(id), words.length - 1);
+  const buffer = Buffer.allocUnsafe(byteLength).fill(' ');
+  let offset = 0;
+  for (const { id } of words) offset = table.copyWord(id, buffer, offset) + 1;
+  return buffer.toString();
+}
+
 export function buildBlocks(vocabulary: Vocabulary): BlockRow[] {
   // All posting lists are laid out in one buffer in block order, and each block takes a slice.
-  const writeOffsets = new Uint32Array(vocabulary.words.size);
+  const writeOffsets = new Uint32Array(vocabulary.words.length);
   let byteLength = 0;
-  const slices = partitionWords(vocabulary.words.values()).map(({ shard, words }) => {
+  const slices = partitionWords(vocabulary).map(({ shard, words }) => {
     const start = byteLength;
     const offsets = [0];
     for (const word of words) {
@@ -67,7 +75,7 @@ export function buildBlocks(vocabulary: Vocabulary): BlockRow[] {
 
   return slices.map(({ shard, words, offsets, start, end }) => ({
     shard,
-    words: words.map(word => word.text).join(' '),
+    words: joinWords(words, vocabulary.table),
     offsets: `{${offsets.join()}}`,
     postings: buffers.postings.toString('base64', start, end),
     successors: buffers.successors.toString('base64', start, end),

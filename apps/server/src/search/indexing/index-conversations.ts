@@ -2,6 +2,7 @@ import { tokenize, type ConversationText } from '@aforesaid/text';
 import { TITLE_ORDINAL } from '../format/passages';
 import { buildBlocks, type BlockRow } from './blocks';
 import { PassageWriter, type Passage } from './passage-writer';
+import { TsvectorBuilder } from './tsvector-builder';
 import { Vocabulary } from './vocabulary';
 
 export interface IdentifiedText extends ConversationText {
@@ -17,24 +18,24 @@ export interface PassageRow extends Passage {
 export interface SegmentIndex {
   blocks: BlockRow[];
   passages: PassageRow[];
-  /** Each message's `search_vector`, by conversation id and ordinal. None has a line break. */
-  vectors: Map<string, string[]>;
+  /** Each message's `search_vector`, by conversation id and ordinal. */
+  vectors: Map<string, Uint8Array[]>;
 }
 
 /** Indexes the conversations of one segment. This is the task of the indexer's worker threads. */
 export default function indexConversations(conversations: IdentifiedText[]): SegmentIndex {
   const vocabulary = new Vocabulary();
-  const writer = new PassageWriter();
+  const writer = new PassageWriter(new TsvectorBuilder(vocabulary.table));
   const passages: PassageRow[] = [];
-  const vectors = new Map<string, string[]>();
+  const vectors = new Map<string, Uint8Array[]>();
 
   for (const { id, title, contents } of conversations) {
-    const messageVectors: string[] = [];
+    const messageVectors: Uint8Array[] = [];
     [title, ...contents].forEach((text, index) => {
       const ordinal = TITLE_ORDINAL + index;
       tokenize(text, (token, position, start) => {
         const word = vocabulary.addToken(token, position);
-        if (word) writer.add(word, position, start);
+        if (word) writer.addToken(word, position, start);
       });
       vocabulary.endText();
       writer.endText(text).forEach((passage, part) => {

@@ -1,4 +1,4 @@
-import { LIST_TERMINATOR_BYTES, readPostings, writePosting } from '../format/postings';
+import { LIST_TERMINATOR_BYTES, PostingReader, writePosting } from '../format/postings';
 import type { BlockRow } from './blocks';
 
 export const REMOVED_TEXT = -1;
@@ -23,33 +23,31 @@ export function remapBlock(
   const byteLength = bytes.length / 2;
   const buffers = { postings: Buffer.alloc(byteLength), successors: Buffer.alloc(byteLength) };
   let writeOffset = 0;
-  let lastTextIndex = -1;
-
-  function copyPosting(oldTextIndex: number, impact: number, readOffset: number): void {
-    const textIndex = newTextIndexes[oldTextIndex] ?? REMOVED_TEXT;
-    if (textIndex === REMOVED_TEXT) return;
-    const successorFilter = bytes.readUInt16LE(byteLength + readOffset);
-    writeOffset = writePosting(buffers, writeOffset, {
-      gap: textIndex - lastTextIndex,
-      impact,
-      successorFilter,
-    });
-    lastTextIndex = textIndex;
-  }
 
   const keptWords: string[] = [];
   const keptOffsets = [0];
   words.split(' ').forEach((word, index) => {
-    lastTextIndex = -1;
-    readPostings(
-      {
-        bytes,
-        start: offsets[index] ?? 0,
-        end: offsets[index + 1] ?? 0,
-        startsWithExactWord: true,
-      },
-      copyPosting
-    );
+    const start = offsets[index] ?? 0;
+    const end = offsets[index + 1] ?? 0;
+    const successorsStart = byteLength + start;
+    const reader = new PostingReader({
+      bytes,
+      start,
+      end,
+      successorsStart,
+      startsWithExactWord: true,
+    });
+    let lastTextIndex = -1;
+    while (reader.readNext()) {
+      const textIndex = newTextIndexes[reader.textIndex] ?? REMOVED_TEXT;
+      if (textIndex === REMOVED_TEXT) continue;
+      writeOffset = writePosting(buffers, writeOffset, {
+        gap: textIndex - lastTextIndex,
+        impact: reader.score,
+        successorFilter: reader.readSuccessorFilter(),
+      });
+      lastTextIndex = textIndex;
+    }
     if (lastTextIndex < 0) return;
     writeOffset += LIST_TERMINATOR_BYTES;
     keptWords.push(word);

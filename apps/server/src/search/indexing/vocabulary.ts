@@ -1,12 +1,13 @@
-import { getInitialEntry } from '../format/dictionary';
+import { getInitialEntry, getShard } from '../format/dictionary';
 import { computeImpact, getPostingByteLength, LIST_TERMINATOR_BYTES } from '../format/postings';
 import { getSuccessorMask } from '../format/successors';
 import { PostingLog } from './posting-log';
+import { WordTable } from './word-table';
 
 export interface Word {
-  /** Counts from 0 within the segment. */
+  /** Its id in the segment's `WordTable`. */
   id: number;
-  text: string;
+  shard: number;
   successorMask: number;
   initialEntry: Word | undefined;
   /** The size of its posting list so far. */
@@ -15,12 +16,19 @@ export interface Word {
   /** In the current text, as is `successorFilter`. */
   occurrences: number;
   successorFilter: number;
+  /** In the tsvector being built: how many positions it has, and where the next is written. */
+  positionCount: number;
+  positionOffset: number;
 }
 
 /** Collects one segment's words and postings, a text at a time. */
 export class Vocabulary {
-  readonly words = new Map<string, Word>();
+  readonly table = new WordTable();
+  /** By id. */
+  readonly words: Word[] = [];
   readonly postings = new PostingLog();
+  /** By the code point that their words start with. */
+  private readonly initialEntries = new Map<number | undefined, Word>();
   private textIndex = 0;
   private textWords: Word[] = [];
   private position = -1;
@@ -42,7 +50,7 @@ export class Vocabulary {
     }
 
     this.countOccurrence(word);
-    if (word.initialEntry) this.countOccurrence(word.initialEntry);
+    this.countOccurrence((word.initialEntry ??= this.internInitialEntry(text)));
     for (const previous of this.previousWords) previous.successorFilter |= word.successorMask;
     return word;
   }
@@ -67,24 +75,32 @@ export class Vocabulary {
     if (word.occurrences++ === 0) this.textWords.push(word);
   }
 
-  private internWord(text: string): Word {
-    return this.words.get(text) ?? this.createWord(text);
+  private internInitialEntry(text: string): Word {
+    const codePoint = text.codePointAt(0);
+    const entry = this.initialEntries.get(codePoint) ?? this.internWord(getInitialEntry(text));
+    this.initialEntries.set(codePoint, entry);
+    return entry;
   }
 
-  private createWord(text: string): Word {
-    const initialText = getInitialEntry(text);
-    const initialEntry = text === initialText ? undefined : this.internWord(initialText);
+  private internWord(text: string): Word {
+    const id = this.table.internWord(text);
+    return this.words[id] ?? this.createWord(id, text);
+  }
+
+  private createWord(id: number, text: string): Word {
     const word: Word = {
-      id: this.words.size,
-      text,
+      id,
+      shard: getShard(text),
       successorMask: getSuccessorMask({ text, prefix: false }),
-      initialEntry,
+      initialEntry: undefined,
       byteLength: LIST_TERMINATOR_BYTES,
       lastTextIndex: -1,
       occurrences: 0,
       successorFilter: 0,
+      positionCount: 0,
+      positionOffset: 0,
     };
-    this.words.set(text, word);
+    this.words.push(word);
     return word;
   }
 }

@@ -1,6 +1,6 @@
 import type { Query, QueryWord, Term } from '@aforesaid/text';
 import type { Transaction } from '../../db/database';
-import { readPostings, type PostingRange, type TextScores } from '../format/postings';
+import { PostingReader, type PostingRange, type TextScores } from '../format/postings';
 import { getSuccessorMask } from '../format/successors';
 import {
   loadSegments,
@@ -23,11 +23,12 @@ export interface Candidate {
 interface SegmentCandidates {
   segment: Segment;
   documents: SegmentDocument[];
-  scoresByTerm: Map<Term, TextScores>;
+  /** By index among the query's required terms, followed by its excluded terms. */
+  scoresByTerm: (TextScores | undefined)[];
 }
 
 interface Lookup {
-  term: Term;
+  termIndex: number;
   word: QueryWord;
   successorMask: number;
 }
@@ -45,44 +46,70 @@ export function hasScore({ textStart, textEnd }: SegmentDocument, scores: TextSc
   return false;
 }
 
-/** The likely rarest word comes first, so that the others are looked up in few segments. */
-function planLookups(terms: Term[]): Lookup[] {
-  const estimateRarity = ({ word, successorMask }: Lookup): number =>
-    word.text.length + Number(successorMask !== 0) - Number(word.prefix);
-  return terms
-    .flatMap(term =>
-      term.map((word, index) => {
-        const next = term[index + 1];
-        return { term, word, successorMask: next ? getSuccessorMask(next) : 0 };
-      })
-    )
-    .sort((a, b) => estimateRarity(b) - estimateRarity(a));
+function listLookups(term: Term, termIndex: number): Lookup[] {
+  return term.map((word, index) => {
+    const next = term[index + 1];
+    return { termIndex, word, successorMask: next ? getSuccessorMask(next) : 0 };
+  });
 }
 
-/** Records the lookup's scores in `scoresByTerm`, and keeps the documents that have any. */
-function applyLookup(
+/** The likely rarest word comes first, so that the others are looked up in few segments. */
+function sortByRarity(lookups: Lookup[]): Lookup[] {
+  const estimateRarity = ({ word, successorMask }: Lookup): number =>
+    word.text.length + Number(successorMask !== 0) - Number(word.prefix);
+  return lookups.toSorted((a, b) => estimateRarity(b) - estimateRarity(a));
+}
+
+/** Fills `scores` from the postings in `ranges`, and returns the documents that have any. */
+function scoreSegment(
   { segment, documents, scoresByTerm }: SegmentCandidates,
-  { term, successorMask }: Lookup,
-  ranges: PostingRange[]
-): SegmentCandidates {
+  { termIndex, successorMask }: Lookup,
+  ranges: PostingRange[],
+  scores: TextScores
+): SegmentDocument[] {
   const { documentIndexes } = segment;
   // A phrase scores the sum of its words, in the texts that contain all of them.
-  const earlierScores = scoresByTerm.get(term);
-  const scores = new Uint16Array(documentIndexes.length);
+  const earlierScores = scoresByTerm[termIndex];
   const isMatched = new Uint8Array(segment.documents.length);
   for (const range of ranges) {
-    const { bytes, start, end } = range;
-    readPostings(range, (textIndex, score, offset) => {
+    const reader = new PostingReader(range);
+    while (reader.readNext()) {
+      const { textIndex } = reader;
       const earlierScore = earlierScores?.[textIndex] ?? 0;
-      if (earlierScores && earlierScore === 0) return;
-      const filter = successorMask === 0 ? 0 : bytes.readUInt16LE(end + offset - start);
-      if ((filter & successorMask) !== successorMask) return;
-      scores[textIndex] = Math.max(scores[textIndex] ?? 0, earlierScore + score);
+      if (earlierScores && earlierScore === 0) continue;
+      if (successorMask && (reader.readSuccessorFilter() & successorMask) !== successorMask)
+        continue;
+      scores[textIndex] = Math.max(scores[textIndex] ?? 0, earlierScore + reader.score);
       isMatched[documentIndexes[textIndex] ?? 0] = 1;
-    });
+    }
   }
-  scoresByTerm.set(term, scores);
-  return { segment, documents: documents.filter(({ index }) => isMatched[index]), scoresByTerm };
+  // The first form reads no document, which for a rare word would be most of the work.
+  return documents === segment.documents
+    ? documents.filter((_, index) => isMatched[index])
+    : documents.filter(({ index }) => isMatched[index]);
+}
+
+/** Records the lookup's scores in each `scoresByTerm`, and keeps the documents that have any. */
+function applyLookup(
+  groups: SegmentCandidates[],
+  lookup: Lookup,
+  rangesBySegment: Map<string, PostingRange[]>
+): SegmentCandidates[] {
+  // One allocation for all segments: each typed array of this size is a native allocation.
+  const allScores = new Uint16Array(
+    groups.reduce((sum, { segment }) => sum + segment.documentIndexes.length, 0)
+  );
+  let offset = 0;
+  return groups
+    .map(group => {
+      const { segment, scoresByTerm } = group;
+      const scores = allScores.subarray(offset, offset + segment.documentIndexes.length);
+      offset += scores.length;
+      const documents = scoreSegment(group, lookup, rangesBySegment.get(segment.id) ?? [], scores);
+      scoresByTerm[lookup.termIndex] = scores;
+      return { segment, documents, scoresByTerm };
+    })
+    .filter(hasDocuments);
 }
 
 async function loadFiltered(
@@ -90,34 +117,35 @@ async function loadFiltered(
   segmentIds: Iterable<string>,
   filters: Filters
 ): Promise<SegmentCandidates[]> {
-  const passesFilters = createFilterPredicate(filters);
+  const passesFilters = isFiltered(filters) ? createFilterPredicate(filters) : undefined;
   return (await loadSegments(tx, segmentIds))
     .map(segment => ({
       segment,
-      documents: isFiltered(filters) ? segment.documents.filter(passesFilters) : segment.documents,
-      scoresByTerm: new Map(),
+      documents: passesFilters ? segment.documents.filter(passesFilters) : segment.documents,
+      scoresByTerm: [],
     }))
     .filter(hasDocuments);
 }
 
-/** The documents that contain every word of `terms`, from `scope` or else the whole archive. */
+/** The documents that match every one of `lookups`, from `scope` or else the whole archive. */
 async function findContaining(
   tx: Transaction,
-  terms: Term[],
+  lookups: Lookup[],
   filters: Filters,
   scope?: SegmentCandidates[]
 ): Promise<SegmentCandidates[]> {
   let groups = scope;
-  for (const lookup of planLookups(terms)) {
+  for (const lookup of sortByRarity(lookups)) {
     if (groups?.length === 0) break;
     const ranges = await scanWord(tx, lookup.word, {
       includeSuccessors: lookup.successorMask !== 0,
       segmentIds: groups?.map(({ segment }) => segment.id),
     });
-    groups ??= await loadFiltered(tx, ranges.keys(), filters);
-    groups = groups
-      .map(group => applyLookup(group, lookup, ranges.get(group.segment.id) ?? []))
-      .filter(hasDocuments);
+    groups = applyLookup(
+      groups ?? (await loadFiltered(tx, ranges.keys(), filters)),
+      lookup,
+      ranges
+    );
   }
   if (groups) return groups;
 
@@ -136,18 +164,21 @@ export async function findCandidates(
   filters: Filters
 ): Promise<Candidate[]> {
   if (query.required.length + query.excluded.length === 0) return [];
-  const groups = await findContaining(tx, query.required, filters);
-  // Each call records the term's scores in `scoresByTerm`.
-  for (const term of query.excluded) await findContaining(tx, [term], filters, groups);
+  const groups = await findContaining(tx, query.required.flatMap(listLookups), filters);
+  const firstExcludedIndex = query.required.length;
+  for (const [index, term] of query.excluded.entries()) {
+    // Each call records the term's scores in `scoresByTerm`.
+    await findContaining(tx, listLookups(term, firstExcludedIndex + index), filters, groups);
+  }
 
-  const excludedWords = query.excluded.filter(term => !isPhrase(term));
+  const isExcludedWord = query.excluded.map(term => !isPhrase(term));
   const candidates: Candidate[] = [];
   for (const { documents, scoresByTerm } of groups) {
-    const getScores = (term: Term): TextScores => scoresByTerm.get(term) ?? NO_SCORES;
-    const required = query.required.map(getScores);
-    const excluded = query.excluded.map(getScores);
+    const getScores = (termIndex: number): TextScores => scoresByTerm[termIndex] ?? NO_SCORES;
+    const required = query.required.map((_, index) => getScores(index));
+    const excluded = query.excluded.map((_, index) => getScores(firstExcludedIndex + index));
     let remaining = documents;
-    for (const scores of excludedWords.map(getScores)) {
+    for (const scores of excluded.filter((_, index) => isExcludedWord[index])) {
       remaining = remaining.filter(document => !hasScore(document, scores));
     }
     for (const document of remaining) candidates.push({ document, required, excluded });

@@ -59,34 +59,45 @@ export interface BestMessage {
   matchCount: number;
 }
 
-/** The message with the most terms; of those, with the terms rarest here; then the best scored. */
+interface MessageScore {
+  ordinal: number;
+  termCount: number;
+  /** The sum, over its terms, of how many of the conversation's messages contain the term. */
+  frequency: number;
+  score: number;
+}
+
+/** The message with the most terms comes first; then the one with rarer terms; then by score. */
+function compareMessages(a: MessageScore, b: MessageScore): number {
+  return b.termCount - a.termCount || a.frequency - b.frequency || b.score - a.score;
+}
+
+function countScored(scores: TextScores, start: number, end: number): number {
+  let count = 0;
+  for (let index = start; index < end; index++) if (scores[index]) count++;
+  return count;
+}
+
 export function pickMessage(
   { textStart, textEnd }: SegmentDocument,
   terms: TextScores[]
 ): BestMessage {
-  const byOrdinal = new Map<
-    number,
-    { ordinal: number; termCount: number; frequency: number; score: number }
-  >();
-  for (const scores of terms) {
-    const messageScores = scores.subarray(textStart + 1, textEnd);
-    const frequency = messageScores.reduce((count, score) => count + Number(score > 0), 0);
-    messageScores.forEach((score, ordinal) => {
-      if (score === 0) return;
-      const message = byOrdinal.get(ordinal) ?? { ordinal, termCount: 0, frequency: 0, score: 0 };
+  const messages: MessageScore[] = [];
+  const frequencies = terms.map(scores => countScored(scores, textStart + 1, textEnd));
+  for (let textIndex = textStart + 1; textIndex < textEnd; textIndex++) {
+    const message = { ordinal: textIndex - textStart - 1, termCount: 0, frequency: 0, score: 0 };
+    for (let termIndex = 0; termIndex < terms.length; termIndex++) {
+      const score = terms[termIndex]?.[textIndex];
+      if (!score) continue;
       message.termCount++;
-      message.frequency += frequency;
+      message.frequency += frequencies[termIndex] ?? 0;
       message.score += score;
-      byOrdinal.set(ordinal, message);
-    });
+    }
+    if (message.termCount > 0) messages.push(message);
   }
-  const messages = [...byOrdinal.values()].sort(
-    (a, b) =>
-      b.termCount - a.termCount ||
-      a.frequency - b.frequency ||
-      b.score - a.score ||
-      a.ordinal - b.ordinal
-  );
+  if (messages.length === 0) return { ordinal: null, matchCount: 0 };
+
+  const best = messages.reduce((a, b) => (compareMessages(a, b) <= 0 ? a : b));
   const completeCount = messages.filter(({ termCount }) => termCount === terms.length).length;
-  return { ordinal: messages[0]?.ordinal ?? null, matchCount: completeCount || messages.length };
+  return { ordinal: best.ordinal, matchCount: completeCount || messages.length };
 }

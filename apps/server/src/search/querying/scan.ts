@@ -43,9 +43,10 @@ function unpackRanges(bytes: Buffer, includeSuccessors: boolean): Map<string, Po
     const length = bytes.readInt32BE(offset + HEADER.lengthOffset);
     const start = offset + HEADER.byteLength;
     const ranges = rangesBySegment.get(segmentId) ?? [];
-    ranges.push({ bytes, start, end: start + length, startsWithExactWord });
+    const end = start + length;
+    ranges.push({ bytes, start, end, successorsStart: end, startsWithExactWord });
     rangesBySegment.set(segmentId, ranges);
-    offset = start + (includeSuccessors ? 2 * length : length);
+    offset = includeSuccessors ? end + length : end;
   }
   return rangesBySegment;
 }

@@ -1,5 +1,6 @@
 import { TOKENIZER_VERSION } from '@aforesaid/text';
 import { v7 as createId } from 'uuid';
+import { encodeArray } from '../../db/binary-array';
 import type { Transaction } from '../../db/database';
 import { getTextLength, type BuiltSegment } from '../indexer';
 import type { BlockRow } from '../indexing/blocks';
@@ -27,8 +28,8 @@ const INSERT_BLOCKS_SQL = `
 
 const INSERT_PASSAGES_SQL = `
   INSERT INTO search_passages (user_id, conversation_id, ordinal, part, start, search_vector)
-  SELECT (SELECT current_subject()), id::uuid, ordinal::int, part::int, start::int, vector::tsvector
-  FROM ${SPLIT_COLUMNS_SQL} AS line (id, ordinal, part, start, vector)`;
+  SELECT (SELECT current_subject()), *
+  FROM unnest($1::uuid[], $2::integer[], $3::integer[], $4::integer[], $5::tsvector[])`;
 
 export interface SegmentRecord {
   importId: string;
@@ -100,10 +101,16 @@ export async function replacePassages(tx: Transaction, segments: BuiltSegment[])
     tx.query('DELETE FROM search_passages WHERE conversation_id = ANY ($1)', [
       listConversationIds(segments),
     ]),
-    tx.query(
-      INSERT_PASSAGES_SQL,
-      joinColumns(passages, ['conversationId', 'ordinal', 'part', 'start', 'vector'])
-    ),
+    tx.query(INSERT_PASSAGES_SQL, [
+      passages.map(({ conversationId }) => conversationId),
+      passages.map(({ ordinal }) => ordinal),
+      passages.map(({ part }) => part),
+      passages.map(({ start }) => start),
+      encodeArray(
+        'TSVECTOR',
+        passages.map(({ vector }) => vector)
+      ),
+    ]),
   ]);
 }
 
@@ -118,7 +125,7 @@ export async function updateMessageVectors(
         `UPDATE messages SET search_vector = vector
          FROM unnest($2::tsvector[]) WITH ORDINALITY AS updated (vector, position)
          WHERE conversation_id = $1 AND ordinal = position - 1`,
-        [conversationId, vectors]
+        [conversationId, encodeArray('TSVECTOR', vectors)]
       )
     )
   );
