@@ -16,7 +16,7 @@ export interface Snippet {
 
 /** The stretch of a message where the terms lie closest together, or else its opening. */
 export function cutSnippet(markdown: string, query: Query): Snippet {
-  const { text, hits } = readableHits(markdown, query);
+  const { text, hits } = findReadableHits(markdown, query);
   const [first, last] = tightestSpan(hits);
   const spare = SNIPPET_CHARACTERS - (last - first);
   const lead = spare < 0 ? LEAD_CHARACTERS : Math.min(spare, LEAD_CHARACTERS);
@@ -37,16 +37,19 @@ export function cutSnippet(markdown: string, query: Query): Snippet {
   };
 }
 
-/** Markup stays only when a term lies in it, as in a link's address. */
-function readableHits(markdown: string, { required }: Query): { text: string; hits: Hit[] } {
-  const text = toPlainText(markdown);
-  const hits = findHits(text, required);
-  const found = termsOf(hits).size;
-  if (found === required.length) return { text, hits };
+/** The most readable rendering of `markdown` that shows every term it contains. */
+function findReadableHits(markdown: string, { required }: Query): { text: string; hits: Hit[] } {
+  function searchText(text: string): { text: string; hits: Hit[]; termCount: number } {
+    const hits = findHits(text, required);
+    return { text, hits, termCount: termsOf(hits).size };
+  }
 
-  const source = toOneLine(markdown);
-  const sourceHits = findHits(source, required);
-  return termsOf(sourceHits).size > found ? { text: source, hits: sourceHits } : { text, hits };
+  const plain = searchText(toPlainText(markdown));
+  if (plain.termCount === required.length) return plain;
+  const source = searchText(toOneLine(markdown));
+  if (source.termCount <= plain.termCount) return plain;
+  const withMetadata = searchText(toPlainText(markdown, { includeMetadata: true }));
+  return withMetadata.termCount < source.termCount ? source : withMetadata;
 }
 
 /** The first of the shortest ranges that hold every term that has a hit. */

@@ -50,9 +50,13 @@ describe('cutSnippet', () => {
     expect(snippet(markdown)).toBe(expected);
   });
 
-  it("keeps a link's address when the match is in it", () => {
-    expect(snippet('See [this](https://example.com)', 'example')).toContain(
-      'https://[example].com'
+  it("keeps a link's address, without markup, when the match is in it", () => {
+    expect(snippet('**See** [this](https://example.com)', 'example')).toBe(
+      'See this (https://[example].com)'
     );
+  });
+
+  it("keeps a code fence's language, without the fence, when it is the match", () => {
+    expect(snippet('Run:\n```python\nprint(1)\n```', 'python')).toBe('Run: [python] print(1)');
   });
 });
