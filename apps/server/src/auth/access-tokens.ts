@@ -1,12 +1,16 @@
-import { jwtVerify, SignJWT } from 'jose';
+import { decodeJwt, jwtVerify, SignJWT } from 'jose';
 
 export const ACCESS_TOKEN_SECONDS = 15 * 60;
 
 const ALGORITHM = 'HS256';
 const AUDIENCE = 'aforesaid';
 
-export function signAccessToken(secret: string, userId: string): Promise<string> {
-  return new SignJWT()
+export function signAccessToken(
+  secret: string,
+  userId: string,
+  sessionId?: string
+): Promise<string> {
+  return new SignJWT({ sid: sessionId })
     .setProtectedHeader({ alg: ALGORITHM })
     .setAudience(AUDIENCE)
     .setSubject(userId)
@@ -24,4 +28,9 @@ export function readAccessToken(secret: string, token: string): Promise<string |
     ({ payload }) => payload.sub,
     () => undefined
   );
+}
+
+/** The id of the session that issued `token`, or undefined if `token` is not valid. */
+export async function readSessionId(secret: string, token: string): Promise<string | undefined> {
+  return (await readAccessToken(secret, token)) && decodeJwt<{ sid?: string }>(token).sid;
 }

@@ -6,14 +6,22 @@ import {
   type Tokens,
 } from '@aforesaid/contract';
 import type { Context } from 'hono';
+import { bearerToken } from '../http/bearer';
 import { clientNetwork } from '../http/client-address';
 import type { AppEnv } from '../http/env';
+import { unauthorized } from '../http/errors';
 import { jsonBody, jsonReply } from '../http/openapi';
 import { createRouter, publicRoute, type Router } from '../http/router';
 import type { Services } from '../services';
-import { ACCESS_TOKEN_SECONDS, signAccessToken } from './access-tokens';
+import { ACCESS_TOKEN_SECONDS, readSessionId, signAccessToken } from './access-tokens';
 import { clearRefreshCookie, readRefreshCookie, writeRefreshCookie } from './refresh-cookie';
-import { endSession, refreshSession, startSession, type Session } from './sessions';
+import {
+  endSession,
+  refreshSession,
+  revokeRefreshToken,
+  startSession,
+  type Session,
+} from './sessions';
 import { requestCode, verifyCode } from './sign-in';
 
 const refreshTokenBody = { ...jsonBody(refreshRequestSchema), required: false };
@@ -47,17 +55,17 @@ const refresh = publicRoute({
 const signOut = publicRoute({
   method: 'post',
   path: '/auth/sign-out',
-  summary: "End a refresh token's session",
+  summary: 'End the session of a refresh token or, without one, of the access token',
   request: { body: refreshTokenBody },
   responses: { 204: { description: 'The session is over, or already was.' } },
 });
 
 async function deliverTokens(
   c: Context<AppEnv>,
-  { user, refreshToken }: Session,
+  { id, user, refreshToken }: Session,
   delivery: 'body' | 'cookie'
 ): Promise<Tokens> {
-  const accessToken = await signAccessToken(c.var.services.config.authSecret, user.id);
+  const accessToken = await signAccessToken(c.var.services.config.authSecret, user.id, id);
   const tokens = { accessToken, expiresIn: ACCESS_TOKEN_SECONDS, user };
   if (delivery === 'body') return { ...tokens, refreshToken };
   writeRefreshCookie(c, refreshToken);
@@ -86,7 +94,15 @@ export function authRoutes(services: Services): Router {
 
   router.openapi(signOut, async c => {
     const { refreshToken } = c.req.valid('json');
-    await endSession(services, refreshToken || readRefreshCookie(c));
+    const presentedRefreshToken = refreshToken || readRefreshCookie(c);
+    const accessToken = bearerToken(c);
+    if (presentedRefreshToken) {
+      await revokeRefreshToken(services, presentedRefreshToken);
+    } else if (accessToken) {
+      const sessionId = await readSessionId(services.config.authSecret, accessToken);
+      if (!sessionId) throw unauthorized();
+      await endSession(services, sessionId);
+    }
     if (!refreshToken) clearRefreshCookie(c);
     return c.body(null, 204);
   });

@@ -1,5 +1,5 @@
 import { ApiError, type User } from '@aforesaid/contract';
-import { onlyRow, type Transaction } from '../db/database';
+import { onlyRow, type Database, type Transaction } from '../db/database';
 import type { Services } from '../services';
 import { isEmailAllowed } from './allowed-emails';
 import { hashSecret, isSameSecret, keyedHash, randomSecret } from './secrets';
@@ -10,6 +10,8 @@ export const SESSION_SECONDS = 180 * 24 * 60 * 60;
 const RACE_SECONDS = 30;
 
 export interface Session {
+  /** `sessions.family_hash`, from which no refresh token can be derived. */
+  id: string;
   user: User;
   refreshToken: string;
 }
@@ -31,20 +33,17 @@ function readToken(secret: string, text: string): RefreshToken | null {
   return isSameSecret(text, writeToken(secret, token)) ? token : null;
 }
 
-/** Runs the work as the user whose session the token is from. Null if there is none. */
-async function withSession<T>(
-  { config, db }: Services,
-  text: string,
-  work: (tx: Transaction, token: RefreshToken) => Promise<T>
+/** Runs `work` as the session's user. Returns null if the session does not exist. */
+function runAsSessionUser<T>(
+  db: Database,
+  familyHash: string,
+  work: (tx: Transaction) => Promise<T>
 ): Promise<T | null> {
-  const token = readToken(config.authSecret, text);
-  if (!token) return null;
-  const familyHash = hashSecret(token.family);
   return db.asVisitor([familyHash], async tx => {
     const found = await tx.query('SELECT act_as(user_id) FROM sessions WHERE family_hash = $1', [
       familyHash,
     ]);
-    return found.rowCount === 1 ? work(tx, token) : null;
+    return found.rowCount === 1 ? work(tx) : null;
   });
 }
 
@@ -68,42 +67,53 @@ async function rotate(tx: Transaction, token: RefreshToken): Promise<number | un
   return rows[0]?.serial;
 }
 
-async function deleteFamily(tx: Transaction, token: RefreshToken): Promise<null> {
-  await tx.query('DELETE FROM sessions WHERE family_hash = $1', [hashSecret(token.family)]);
+async function deleteFamily(tx: Transaction, familyHash: string): Promise<null> {
+  await tx.query('DELETE FROM sessions WHERE family_hash = $1', [familyHash]);
   return null;
 }
 
 export async function startSession({ config, db }: Services, user: User): Promise<Session> {
   const family = randomSecret();
+  const id = hashSecret(family);
   const created = await db.asUser(user.id, tx =>
     tx.query<{ serial: number }>(
       `INSERT INTO sessions (user_id, family_hash, expires_at)
        VALUES (current_subject(), $1, now() + make_interval(secs => $2))
        RETURNING newest_serial AS serial`,
-      [hashSecret(family), SESSION_SECONDS]
+      [id, SESSION_SECONDS]
     )
   );
-  return { user, refreshToken: writeToken(config.authSecret, { family, ...onlyRow(created) }) };
+  return { id, user, refreshToken: writeToken(config.authSecret, { family, ...onlyRow(created) }) };
 }
 
-/** Trades a refresh token for the next. An older token has been copied, and ends its family. */
-export async function refreshSession(services: Services, refreshToken: string): Promise<Session> {
-  const { authSecret, allowedEmails } = services.config;
-  const session = await withSession(services, refreshToken, async (tx, token) => {
+function rotateSession({ config, db }: Services, token: RefreshToken): Promise<Session | null> {
+  const id = hashSecret(token.family);
+  return runAsSessionUser(db, id, async tx => {
     const [serial, users] = await Promise.all([
       rotate(tx, token),
       tx.query<User>('SELECT id, email FROM users WHERE id = current_subject()'),
     ]);
     const [user] = users.rows;
-    if (!serial || !user || !isEmailAllowed(allowedEmails, user.email)) {
-      return deleteFamily(tx, token);
+    if (!serial || !user || !isEmailAllowed(config.allowedEmails, user.email)) {
+      return deleteFamily(tx, id);
     }
-    return { user, refreshToken: writeToken(authSecret, { ...token, serial }) };
+    return { id, user, refreshToken: writeToken(config.authSecret, { ...token, serial }) };
   });
+}
+
+/** Trades a refresh token for the next. An older token has been copied, and ends its family. */
+export async function refreshSession(services: Services, refreshToken: string): Promise<Session> {
+  const token = readToken(services.config.authSecret, refreshToken);
+  const session = token && (await rotateSession(services, token));
   if (!session) throw new ApiError(401, 'session_ended', 'Your session has ended. Sign in again.');
   return session;
 }
 
-export async function endSession(services: Services, refreshToken: string): Promise<void> {
-  await withSession(services, refreshToken, deleteFamily);
+export async function endSession({ db }: Services, sessionId: string): Promise<void> {
+  await runAsSessionUser(db, sessionId, tx => deleteFamily(tx, sessionId));
+}
+
+export async function revokeRefreshToken(services: Services, refreshToken: string): Promise<void> {
+  const token = readToken(services.config.authSecret, refreshToken);
+  if (token) await endSession(services, hashSecret(token.family));
 }

@@ -116,6 +116,31 @@ describe('a refresh token', () => {
   });
 });
 
+describe('sign-out with only an access token', () => {
+  const signOut = (accessToken: string) =>
+    server.requestWith(accessToken)('POST', '/auth/sign-out');
+
+  it('ends the session that issued it', async () => {
+    const { accessToken, refreshToken } = (await refresh((await server.signIn()).refreshToken))
+      .body;
+    await signOut(accessToken);
+    await expectEnded(refreshToken);
+  });
+
+  it("keeps the user's other sessions", async () => {
+    const { user, accessToken } = await server.signIn();
+    const otherSession = await server.signIn(user.email);
+
+    expect((await signOut(accessToken)).status).toBe(204);
+    expect((await refresh(otherSession.refreshToken)).status).toBe(200);
+  });
+
+  it('returns 401 if the token is not valid', async () => {
+    const { accessToken } = await server.signIn();
+    expect((await signOut(`${accessToken}x`)).status).toBe(401);
+  });
+});
+
 describe('in a browser', () => {
   const cookieOf = (reply: Reply) => ({ Cookie: reply.headers.get('Set-Cookie')!.split(';')[0]! });
 
