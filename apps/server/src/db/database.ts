@@ -32,19 +32,25 @@ export interface Database {
   close(): Promise<void>;
 }
 
-const POOL_SIZE = 20;
+// A new connection has cold caches, which the first search after a pause would pay for.
+const POOL_SIZE = { min: 2, max: 20 };
+// A download holds its connection for as long as its client reads, so downloads have their own pool.
+const DOWNLOAD_POOL_SIZE = { min: 0, max: 16 };
 const DEFAULT_TIMEOUT_MS = 10_000;
 
-function createPool(url: string, role: string | null, log: Logger): pg.Pool {
+function createPool(
+  url: string,
+  role: string | null,
+  size: Pick<pg.PoolConfig, 'min' | 'max'>,
+  log: Logger
+): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
     ...connectionConfig(url),
     types,
     pipeline: true,
-    max: POOL_SIZE,
-    // A new connection has cold caches, which the first search after a pause would pay for.
-    min: 2,
+    ...size,
     // Each transaction switches as well, in case a pooler gives it another session.
     onConnect: client => role && client.query(`SET ROLE ${role}`),
   });
@@ -77,11 +83,12 @@ export async function openDatabase(url: string, log: Logger): Promise<Database> 
   const { applied, requestRole } = await migrate(url);
   if (applied.length > 0) log.info({ applied }, 'database migrated');
 
-  const pool = createPool(url, requestRole, log);
+  const pool = createPool(url, requestRole, POOL_SIZE, log);
+  const downloadPool = createPool(url, requestRole, DOWNLOAD_POOL_SIZE, log);
   const lanes = {
-    quick: createFairQueue({ perUser: 4, total: POOL_SIZE }),
+    quick: createFairQueue({ perUser: 4, total: POOL_SIZE.max }),
     import: createFairQueue({ perUser: 3, total: 8 }),
-    download: createFairQueue({ perUser: 2, total: 4 }),
+    download: createFairQueue({ perUser: 2, total: DOWNLOAD_POOL_SIZE.max }),
   };
 
   return {
@@ -92,7 +99,7 @@ export async function openDatabase(url: string, log: Logger): Promise<Database> 
       const deadline = performance.now() + timeoutMs;
       return lanes[lane](userId, () => {
         if (signal?.aborted || performance.now() > deadline) throw timedOut();
-        return runTransaction(pool, opening, work);
+        return runTransaction(lane === 'download' ? downloadPool : pool, opening, work);
       });
     },
     asVisitor(presentedHashes, work) {
@@ -103,6 +110,8 @@ export async function openDatabase(url: string, log: Logger): Promise<Database> 
         work
       );
     },
-    close: () => pool.end(),
+    async close() {
+      await Promise.all([pool.end(), downloadPool.end()]);
+    },
   };
 }

@@ -9,6 +9,7 @@ import {
   createConversation,
   createConversations,
 } from '../../__tests__/support/conversations';
+import { gate } from '../../__tests__/support/gate';
 import { startTestServer, type TestServer } from '../../__tests__/support/test-server';
 import { createLogger } from '../../log';
 import { streamArchive } from '../stream-archive';
@@ -56,6 +57,19 @@ describe('GET /account/export', () => {
       'markdown/ChatGPT/2026-03-01 Zürich.md': expect.stringMatching(/^# Zürich\n.*answer 1\n$/s),
     });
     expect(JSON.parse(files['data/chatgpt-001.jsonl']!)).toEqual(conversation);
+  });
+
+  it("does not wait for seven other users' unfinished downloads", async () => {
+    const otherUsers = await Promise.all(Array.from({ length: 7 }, () => server.signIn()));
+    const completion = gate();
+    const otherDownloads = otherUsers.map(({ user }) =>
+      server.db.asUser(user.id, () => completion.opened, { access: 'read', lane: 'download' })
+    );
+
+    const files = await downloadArchive().then(extractFiles).finally(completion.open);
+
+    await Promise.all(otherDownloads);
+    expect(files).toHaveProperty([ARCHIVE_MANIFEST]);
   });
 
   it('returns only the manifest for an empty archive', async () => {
