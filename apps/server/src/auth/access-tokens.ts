@@ -1,3 +1,4 @@
+import { webcrypto } from 'node:crypto';
 import { decodeJwt, jwtVerify, SignJWT } from 'jose';
 
 export const ACCESS_TOKEN_SECONDS = 15 * 60;
@@ -5,7 +6,24 @@ export const ACCESS_TOKEN_SECONDS = 15 * 60;
 const ALGORITHM = 'HS256';
 const AUDIENCE = 'aforesaid';
 
-export function signAccessToken(
+const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
+
+/** Given the secret as bytes, jose would import the key again for every request. */
+function getKey(secret: string): Promise<webcrypto.CryptoKey> {
+  const key =
+    keysBySecret.get(secret) ??
+    webcrypto.subtle.importKey(
+      'raw',
+      Buffer.from(secret),
+      { name: 'HMAC', hash: 'SHA-256' },
+      false,
+      ['sign', 'verify']
+    );
+  keysBySecret.set(secret, key);
+  return key;
+}
+
+export async function signAccessToken(
   secret: string,
   userId: string,
   sessionId?: string
@@ -16,12 +34,12 @@ export function signAccessToken(
     .setSubject(userId)
     .setIssuedAt()
     .setExpirationTime(`${ACCESS_TOKEN_SECONDS} seconds`)
-    .sign(Buffer.from(secret));
+    .sign(await getKey(secret));
 }
 
 /** The token's user, or undefined if it is forged, damaged or expired. */
-export function readAccessToken(secret: string, token: string): Promise<string | undefined> {
-  return jwtVerify(token, Buffer.from(secret), {
+export async function readAccessToken(secret: string, token: string): Promise<string | undefined> {
+  return jwtVerify(token, await getKey(secret), {
     algorithms: [ALGORITHM],
     audience: AUDIENCE,
   }).then(

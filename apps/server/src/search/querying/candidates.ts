@@ -8,7 +8,7 @@ import {
   type Segment,
   type SegmentDocument,
 } from '../storage/segment-cache';
-import { createFilterPredicate, isFiltered, type Filters } from './filters';
+import { filterDocuments, type Filters } from './filters';
 import { scanWord } from './scan';
 
 /** A conversation that contains every required word. Its phrases are not yet verified. */
@@ -117,11 +117,10 @@ async function loadFiltered(
   segmentIds: Iterable<string>,
   filters: Filters
 ): Promise<SegmentCandidates[]> {
-  const passesFilters = isFiltered(filters) ? createFilterPredicate(filters) : undefined;
   return (await loadSegments(tx, segmentIds))
     .map(segment => ({
       segment,
-      documents: passesFilters ? segment.documents.filter(passesFilters) : segment.documents,
+      documents: filterDocuments(segment, filters),
       scoresByTerm: [],
     }))
     .filter(hasDocuments);

@@ -1,6 +1,7 @@
 import { UNKNOWN_MODEL, type CheckedSearchRequest } from '@aforesaid/contract';
 import { cleanText } from '@aforesaid/text';
 import { DateTime } from 'luxon';
+import type { Segment, SegmentDocument } from '../storage/segment-cache';
 
 /** The values of `FILTERS_SQL`. Null leaves a filter off. */
 export type Filters = [
@@ -39,22 +40,20 @@ export function toFilters({ source, model, from, to, tz }: CheckedSearchRequest)
   ];
 }
 
-interface Filterable {
-  source: string;
-  model: string | null;
-  /** Milliseconds since the Unix epoch. */
-  createdAt: number;
-}
+/** The equivalent of `FILTERS_SQL` for the documents of a segment. */
+export function filterDocuments(
+  { source, documents, creationTimes }: Segment,
+  [sources, models, from, before]: Filters
+): SegmentDocument[] {
+  if (sources && !sources.some(expected => expected === source)) return [];
+  if (!models && !from && !before) return documents;
 
-/** The equivalent of `FILTERS_SQL` for conversations in memory. */
-export function createFilterPredicate([sources, models, from, before]: Filters): (
-  conversation: Filterable
-) => boolean {
   const start = from?.getTime() ?? -Infinity;
   const end = before?.getTime() ?? Infinity;
-  return ({ source, model, createdAt }) =>
-    createdAt >= start &&
-    createdAt < end &&
-    (!sources || sources.includes(source)) &&
-    (!models || models.includes(model ?? UNKNOWN_MODEL));
+  return documents.filter((document, index) => {
+    const time = creationTimes[index] ?? 0;
+    return (
+      time >= start && time < end && (!models || models.includes(document.model ?? UNKNOWN_MODEL))
+    );
+  });
 }

@@ -31,27 +31,44 @@ function scoreText(terms: TextScores[], textIndex: number): number {
   return sum;
 }
 
+function addRepeatBonus(bestScore: number, textCount: number): number {
+  return textCount > 1 ? bestScore + Math.round(REPEAT_BONUS * Math.log2(textCount)) : bestScore;
+}
+
+/** The score of the best text that contains one term, or 0 if none does. */
+function scoreTerm({ textStart, textEnd }: SegmentDocument, scores: TextScores): number {
+  const titleScore = scores[textStart] ?? 0;
+  let bestScore = titleScore && titleScore + TITLE_BONUS;
+  let textCount = 0;
+  for (let textIndex = textStart; textIndex < textEnd; textIndex++) {
+    const score = scores[textIndex] ?? 0;
+    if (score > bestScore) bestScore = score;
+    textCount += Number(score > 0);
+  }
+  return addRepeatBonus(bestScore, textCount);
+}
+
 /** The score of the best text that contains every term, or 0 if none does. */
-export function scoreTogether(
-  { textStart, textEnd }: SegmentDocument,
-  terms: TextScores[]
-): number {
+export function scoreTogether(document: SegmentDocument, terms: TextScores[]): number {
   const firstTerm = terms[0];
   if (!firstTerm) return 0;
-  let best = 0;
-  let count = 0;
+  if (terms.length === 1) return scoreTerm(document, firstTerm);
+
+  const { textStart, textEnd } = document;
+  let bestScore = 0;
+  let textCount = 0;
   for (let textIndex = textStart; textIndex < textEnd; textIndex++) {
     if (firstTerm[textIndex] === 0) continue;
     const score = scoreText(terms, textIndex);
     if (score === 0) continue;
-    count++;
-    best = Math.max(best, textIndex === textStart ? score + TITLE_BONUS : score);
+    textCount++;
+    bestScore = Math.max(bestScore, textIndex === textStart ? score + TITLE_BONUS : score);
   }
-  return count > 0 ? best + Math.round(REPEAT_BONUS * Math.log2(count)) : 0;
+  return addRepeatBonus(bestScore, textCount);
 }
 
 export function scoreApart(document: SegmentDocument, terms: TextScores[]): number {
-  return terms.reduce((sum, scores) => sum + scoreTogether(document, [scores]), 0);
+  return terms.reduce((sum, scores) => sum + scoreTerm(document, scores), 0);
 }
 
 export interface BestMessage {

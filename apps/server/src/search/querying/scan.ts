@@ -12,18 +12,19 @@ export interface ScanOptions {
 /** The predicate of the partial index `search_blocks_by_word`. */
 export const BY_WORD_SQL = 'first_word <= last_word';
 
+const buildSliceSql = (column: string): string =>
+  `substr(${column}, offsets[start] + 1, offsets[stop] - offsets[start])`;
+
 // width_bucket is a binary search that counts the words up to a bound. The result is one value,
 // because a row for each block would cost more to send and parse than to find.
 const buildScanSql = (condition: string): string => `
   SELECT string_agg(
-    uuid_send(segment_id) || boolsend(is_exact) || int4send(stop - start)
-      || substr(postings, start + 1, stop - start)
-      || CASE WHEN $5 THEN substr(successors, start + 1, stop - start) ELSE '' END, '') AS packed
+    uuid_send(segment_id) || boolsend(words[start] = $4) || int4send(offsets[stop] - offsets[start])
+      || ${buildSliceSql('postings')}
+      || CASE WHEN $5 THEN ${buildSliceSql('successors')} ELSE '' END, '') AS packed
   FROM (
-    SELECT segment_id, postings, successors,
-           words[width_bucket($2, words) + 1] = $4 AS is_exact,
-           offsets[width_bucket($2, words) + 1] AS start,
-           offsets[width_bucket($3, words) + 1] AS stop
+    SELECT segment_id, words, offsets, postings, successors,
+           width_bucket($2, words) + 1 AS start, width_bucket($3, words) + 1 AS stop
     FROM search_blocks
     WHERE shard = $1 AND last_word > $2 AND first_word <= $3 AND ${condition}
     OFFSET 0

@@ -18,7 +18,6 @@ export interface SegmentDocument {
   index: number;
   /** Milliseconds since the Unix epoch. */
   createdAt: number;
-  source: Source;
   model: string | null;
   /** The text index of its title. Its messages follow, up to `textEnd` (exclusive). */
   textStart: number;
@@ -28,7 +27,11 @@ export interface SegmentDocument {
 export interface Segment {
   /** A UUID without its dashes. */
   id: string;
+  /** That of its import, and so of all its documents. */
+  source: Source | undefined;
   documents: SegmentDocument[];
+  /** Each document's `createdAt`, stored contiguously for date filters. */
+  creationTimes: Float64Array;
   /** The index in `documents` of each text. */
   documentIndexes: Uint8Array;
 }
@@ -51,14 +54,13 @@ const cache = new LRUCache<string, Segment>({
 
 export function parseSegment({ id, conversationIds, attributes }: SegmentRow): Segment {
   let textCount = 0;
-  const documents = attributes.map(([createdAt, source, model, documentTextCount], index) => {
+  const documents = attributes.map(([createdAt, , model, documentTextCount], index) => {
     const textStart = textCount;
     textCount += documentTextCount;
     return {
       id: conversationIds[index] ?? '',
       index,
       createdAt,
-      source,
       model,
       textStart,
       textEnd: textCount,
@@ -67,7 +69,9 @@ export function parseSegment({ id, conversationIds, attributes }: SegmentRow): S
   const documentIndexes = new Uint8Array(textCount);
   for (const { index, textStart, textEnd } of documents)
     documentIndexes.fill(index, textStart, textEnd);
-  return { id, documents, documentIndexes };
+  const [, source] = attributes[0] ?? [];
+  const creationTimes = Float64Array.from(documents, ({ createdAt }) => createdAt);
+  return { id, source, documents, creationTimes, documentIndexes };
 }
 
 /** `ids` must come from rows that `tx` has read, which is what authorizes a cache hit. */

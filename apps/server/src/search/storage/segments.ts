@@ -1,4 +1,5 @@
 import { TOKENIZER_VERSION } from '@aforesaid/text';
+import pLimit from 'p-limit';
 import { lockNames } from '../../conversations/lock-names';
 import { readConversations } from '../../conversations/read';
 import type { Transaction } from '../../db/database';
@@ -14,6 +15,8 @@ import {
 /** An import's segments that are less than half full are merged when there are this many. */
 const MERGE_THRESHOLD = 8;
 const SEGMENTS_PER_REINDEX_STEP = 3;
+/** Lets PostgreSQL read and write some segments while another is being remapped. */
+const SHRINK_CONCURRENCY = 4;
 
 interface SegmentMembers {
   id: string;
@@ -76,9 +79,9 @@ async function rebuildSegments(tx: Transaction, segments: SegmentMembers[]): Pro
 /** Call after deleting conversations. Cascades from an import or an account need no call. */
 export async function removeFromIndex(tx: Transaction, conversationIds: string[]): Promise<void> {
   const removedIds = new Set(conversationIds.map(id => id.toLowerCase()));
-  for (const { id } of await lockSegments(tx, () => findSegmentsContaining(tx, conversationIds))) {
-    await shrinkSegment(tx, id, removedIds);
-  }
+  const segments = await lockSegments(tx, () => findSegmentsContaining(tx, conversationIds));
+  const limit = pLimit(SHRINK_CONCURRENCY);
+  await Promise.all(segments.map(({ id }) => limit(() => shrinkSegment(tx, id, removedIds))));
 }
 
 /** Call after inserting or updating conversations, with the segments built from them. */
@@ -109,13 +112,14 @@ export async function reassignSegments(tx: Transaction, conversationIds: string[
   }
 }
 
-/** A few of the segments that an earlier tokenizer built. */
-export async function findOutdatedSegments(tx: Transaction): Promise<SegmentMembers[]> {
-  const { rows } = await tx.query<SegmentMembers>({
-    name: 'search-outdated-segments',
-    text: `SELECT id, conversation_ids AS "conversationIds" FROM search_segments
-           WHERE tokenizer_version < ${TOKENIZER_VERSION} LIMIT ${SEGMENTS_PER_REINDEX_STEP}`,
-  });
+/** A condition on `search_segments`: an earlier tokenizer built the segment. */
+export const IS_OUTDATED_SQL = `tokenizer_version < ${TOKENIZER_VERSION}`;
+
+async function findOutdatedSegments(tx: Transaction): Promise<SegmentMembers[]> {
+  const { rows } = await tx.query<SegmentMembers>(
+    `SELECT id, conversation_ids AS "conversationIds" FROM search_segments
+     WHERE ${IS_OUTDATED_SQL} LIMIT ${SEGMENTS_PER_REINDEX_STEP}`
+  );
   return rows;
 }
 
