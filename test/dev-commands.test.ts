@@ -65,6 +65,15 @@ describe('npm run dev', () => {
     expect(await response.text()).toContain('LM Studio');
   });
 
+  test('forwards the 413 for a body over the limit', async () => {
+    const response = await fetch(`${url}/auth/code`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ email: 'a'.repeat(6_000_000) }),
+    });
+    expect(response.status).toBe(413);
+  });
+
   test('names the printed URL in /openapi.json', async () => {
     const response = await fetch(`${url}/openapi.json`);
     expect((await response.json()).servers).toEqual([{ url }]);
