@@ -1,9 +1,8 @@
-import { LIMITS, type MessageInput } from '@aforesaid/contract';
+import { deriveTitle, LIMITS, type MessageInput } from '@aforesaid/contract';
 import { cleanText } from '@aforesaid/text';
 import type { ReadOutcome } from '../export-plan';
 import { contentId } from './content-id';
 import { oneLine, trimBlock } from './markdown';
-import { titleFromPrompt } from './title';
 
 /** What an adapter found. Anything may be blank or absent; times come from `toIsoTime`. */
 export interface ConversationDraft {
@@ -52,7 +51,7 @@ export function finishConversation(draft: ConversationDraft): ReadOutcome {
     type: 'conversation',
     conversation: {
       externalId: externalIdOf(cleanText(draft.externalId ?? '').trim(), messages),
-      title: oneLine(cleanText(draft.title ?? '')) || titleFromPrompt(messages),
+      title: oneLine(cleanText(draft.title ?? '')) || deriveTitle(messages),
       model: model ?? modelName(draft.fallbackModel) ?? null,
       createdAt: draft.createdAt ?? times[0] ?? draft.updatedAt,
       updatedAt: draft.updatedAt ?? times.at(-1),

@@ -1,4 +1,4 @@
-import type { Source } from '@aforesaid/contract';
+import { shortenTitle, type Source } from '@aforesaid/contract';
 import type { ExportFile } from '../export-file';
 import type { ExportPart, ExportPlan, ReadOutcome } from '../export-plan';
 import type { Fields } from './fields';
@@ -10,7 +10,6 @@ import {
   type RecordIndex,
 } from './record-index';
 import { readRecord } from './records';
-import { shortTitle } from './title';
 
 /** A source whose files hold one JSON record per conversation. */
 export interface RecordFormat {
@@ -57,7 +56,7 @@ export async function planRecords(files: ExportFile[], format: RecordFormat): Pr
     type: 'choose-owner',
     owners: owners.map(([id, { newestRecords }]) => ({
       id,
-      sampleTitles: newestRecords.map(({ title }) => shortTitle(title)),
+      sampleTitles: newestRecords.map(({ title }) => shortenTitle(title)),
       // A record without an owner goes with whoever is chosen, so that none is dropped silently.
       part: createPart(index, format, [id, NO_OWNER]),
     })),

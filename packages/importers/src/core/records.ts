@@ -1,3 +1,4 @@
+import { shortenTitle } from '@aforesaid/contract';
 import { cleanText } from '@aforesaid/text';
 import type { ExportFile } from '../export-file';
 import type { ReadOutcome } from '../export-plan';
@@ -6,7 +7,6 @@ import { asFields, firstText, isFields, type Fields } from './fields';
 import { readStart } from './files';
 import type { JsonElement } from './json-element';
 import { splitJson } from './json-splitter';
-import { shortTitle } from './title';
 
 const RECORDS_SAMPLED = 50;
 
@@ -16,7 +16,7 @@ export type Failure = Extract<ReadOutcome, { type: 'failed' }>;
 export type ConvertRecord = (record: Fields) => ReadOutcome | undefined;
 
 export function failure(title: string, reason: string): Failure {
-  return { type: 'failed', title: cleanText(shortTitle(title)) || 'Untitled', reason };
+  return { type: 'failed', title: cleanText(shortenTitle(title)) || 'Untitled', reason };
 }
 
 export function startsLikeJson(start: string): boolean {

@@ -1,5 +1,5 @@
-const ISO_TIME =
-  /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?)?$/i;
+import { expandIsoTime } from '@aforesaid/contract';
+
 const UTC_TIME_WITH_FRACTION = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3,}Z$/;
 const MILLISECONDS_END = '2000-01-01T00:00:00.000'.length;
 const EPOCH_NUMBER = /^\d{9,19}(\.\d+)?$/;
@@ -15,16 +15,11 @@ function fromEpoch(epoch: number): number {
   return Math.round(millis);
 }
 
-/** Engines agree only on one exact form, and read a time without a zone as the device's. */
 function parseTimeText(text: string): number {
   // Nearly every exported time takes this branch, which is several times as fast as the last.
   if (UTC_TIME_WITH_FRACTION.test(text)) return Date.parse(`${text.slice(0, MILLISECONDS_END)}Z`);
   if (EPOCH_NUMBER.test(text)) return fromEpoch(Number(text));
-  const match = ISO_TIME.exec(text);
-  if (!match) return NaN;
-  const [, day, minute = '00:00', second = '00', fraction = '', zoneHours, zoneMinutes] = match;
-  const zone = zoneHours ? `${zoneHours}:${zoneMinutes ?? '00'}` : 'Z';
-  return Date.parse(`${day}T${minute}:${second}.${fraction.padEnd(3, '0').slice(0, 3)}${zone}`);
+  return Date.parse(expandIsoTime(text) ?? '');
 }
 
 /** Reads ISO 8601 (UTC unless it says otherwise) and epoch seconds down to nanoseconds. */
