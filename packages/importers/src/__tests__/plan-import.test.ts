@@ -38,10 +38,10 @@ describe('a wrong or damaged file', () => {
 
   it("is sent to the right card when it is another card's export", async () => {
     expect((await refusalOf('claude', await chatgptZip([chat]))).advice).toBe(
-      'It looks like a ChatGPT export. Use the ChatGPT card.'
+      'It looks like a ChatGPT export. Use the ChatGPT card in the Import tab.'
     );
     expect((await refusalOf('gemini', await claudeZip([chat]))).advice).toBe(
-      'It looks like a Claude export. Use the Claude card.'
+      'It looks like a Claude export. Use the Claude card in the Import tab.'
     );
   });
 

@@ -46,7 +46,7 @@ async function planExport(files: ExportFile[], opened: OpenedExport): Promise<Ex
 
 export const chatGptImporter: Importer = {
   exportName: 'a ChatGPT export',
-  whereToImport: 'Use the ChatGPT card.',
+  whereToImport: 'Use the ChatGPT card in the Import tab.',
   locate: opened => locateConversationsJson(opened, isChatGptRecord),
   advise: getAdvice,
   plan: planExport,

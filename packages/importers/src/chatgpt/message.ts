@@ -19,7 +19,7 @@ import { contentText, promptText, thoughtsText } from './content';
 import { findPastes, type PasteTexts } from './pastes';
 import { findCitedSources } from './sources';
 import { cleanAnswer, resolveMarkers } from './text';
-import { toolCallText, toolOutputText } from './tools';
+import { formatToolOutput, toolCallText } from './tools';
 
 /** Writes o1's reasoning summary. */
 const REASONING_TOOL = 'a8km123';
@@ -78,7 +78,7 @@ function readBody(message: Fields): MessageInput {
   }
   if (role === 'tool') {
     if (name === REASONING_TOOL) return reasoning(contentText(content));
-    return { role, content: resolveMarkers(toolOutputText(asText(name), content)) };
+    return { role, content: resolveMarkers(formatToolOutput(asText(name), content)) };
   }
   if (hasText(message.recipient) && message.recipient !== 'all') {
     return { role: 'tool', content: resolveMarkers(toolCallText(message.recipient, content)) };

@@ -15,10 +15,18 @@ export function toolCallText(tool: string, content: Fields): string {
   return titled(tool, codeText(content));
 }
 
-export function toolOutputText(tool: string, content: Fields): string {
+/** The interpreter prints `<<ImageDisplayed>>` where it showed a plot. */
+function formatCodeOutput(output: string): string {
+  const [firstBlock = '', ...laterBlocks] = output
+    .split('<<ImageDisplayed>>')
+    .map(text => fenced(text));
+  return paragraphs([firstBlock, ...laterBlocks.flatMap(block => [IMAGE_PLACEHOLDER, block])]);
+}
+
+export function formatToolOutput(tool: string, content: Fields): string {
   const type = content.content_type;
   if (type === 'execution_output' || type === 'citable_code_output') {
-    return content.text === '<<ImageDisplayed>>' ? IMAGE_PLACEHOLDER : fenced(rawText(content));
+    return formatCodeOutput(rawText(content));
   }
   // A tool's plain text is addressed to the model: receipts, instructions and files' contents.
   if (type === 'text' || LOOK_UP_TOOL.test(tool)) return '';

@@ -13,7 +13,7 @@ function ownership(outline: Fields): Ownership {
 
 export const claudeImporter: Importer = {
   exportName: 'a Claude export',
-  whereToImport: 'Use the Claude card.',
+  whereToImport: 'Use the Claude card in the Import tab.',
   locate: opened => locateConversationsJson(opened, isClaudeRecord),
   advise,
   plan: files => planRecords(files, { source: 'claude', convert: readConversation, ownership }),

@@ -14,7 +14,7 @@ export interface OpenedExport {
 export interface Importer {
   /** Ends the sentence "This doesn't look like …", as in "a ChatGPT export". */
   exportName: string;
-  /** Where its exports go, said to someone who picked one elsewhere: "Use the Claude card." */
+  /** A sentence for a user who gave this export to another importer, in the app or the connector. */
   whereToImport: string;
   /** Exempt from the limits of one import, because it is pushed or split into several. */
   unlimited?: boolean;

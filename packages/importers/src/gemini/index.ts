@@ -18,7 +18,7 @@ async function advise({ files }: OpenedExport): Promise<string | undefined> {
 
 export const geminiImporter: Importer = {
   exportName: 'a Gemini export',
-  whereToImport: 'Use the Gemini card.',
+  whereToImport: 'Use the Gemini card in the Import tab.',
   locate: locateGemini,
   advise,
   plan: planGemini,

@@ -164,6 +164,14 @@ describe('messages', () => {
     ]);
   });
 
+  it.each([
+    ['\n<<ImageDisplayed>>', '[Image]'],
+    ['Mean: 2\n<<ImageDisplayed>>\nDone', '```\nMean: 2\n```\n\n[Image]\n\n```\nDone\n```'],
+  ])('replaces the plot marker in the code output %j', (output, expected) => {
+    const message = tool('python', { content_type: 'execution_output', text: output });
+    expect(shown(message)).toEqual([['tool', expected]]);
+  });
+
   it('keeps reasoning in both of its forms', () => {
     const thoughts = [
       { summary: 'Weighing', content: 'Cone 6 fits.' },
