@@ -1,6 +1,6 @@
 import type { Query } from '@aforesaid/text';
 import { isPhrase, type Candidate } from './candidates';
-import { compareRanks, scoreApart, scoreTogether, type Rank } from './ranking';
+import { compareRanks, scoreTogether, type Rank } from './ranking';
 
 /** A candidate's rank, provided that verifying its phrases confirms `together`. */
 export interface RankedCandidate extends Rank {
@@ -23,10 +23,10 @@ function scoreTiers(candidates: Candidate[], query: Query): Tier[] {
   const needsBothTiers = query.required.length > 1 && query.required.some(isPhrase);
   const togetherScores = new Int32Array(candidates.length).fill(NOT_IN_TIER);
   const apartScores = togetherScores.slice();
-  candidates.forEach(({ document, required }, index) => {
-    const score = scoreTogether(document, required);
+  candidates.forEach(({ document, required, scoreApart }, index) => {
+    const score = required.length === 1 ? scoreApart : scoreTogether(document, required);
     if (score > 0) togetherScores[index] = score;
-    if (score === 0 || needsBothTiers) apartScores[index] = scoreApart(document, required);
+    if (score === 0 || needsBothTiers) apartScores[index] = scoreApart;
   });
   return [
     { together: true, scores: togetherScores },

@@ -1,6 +1,7 @@
 import { leading } from '@aforesaid/text';
 import type { Transaction } from '../../db/database';
 import { getShard, getWordRange, SHARD_KEY_LENGTH } from '../format/dictionary';
+import { PARTITIONS } from '../format/partitions';
 import { editDistance } from './edit-distance';
 import { BY_WORD_SQL } from './scan';
 
@@ -8,10 +9,14 @@ const MIN_LENGTH_FOR_TWO_EDITS = 7;
 /** The letters of one alphabet share an aligned range of this many code points. */
 const ALPHABET_RANGE = 128;
 
+/** Listing the partitions lets the conditions on words bound the index scan. */
+const ALL_PARTITIONS_SQL = `partition IN (${PARTITIONS.join()}) AND ${BY_WORD_SQL}`;
+
 const SAME_PREFIX_SQL = `
   SELECT word FROM (
     SELECT unnest(words[width_bucket($2, words) + 1:width_bucket($3, words)]) AS word
-    FROM search_blocks WHERE shard = $1 AND last_word > $2 AND first_word <= $3 AND ${BY_WORD_SQL}
+    FROM search_blocks
+    WHERE shard = $1 AND last_word > $2 AND first_word <= $3 AND ${ALL_PARTITIONS_SQL}
   ) AS entry
   WHERE word LIKE ANY ($4) AND abs(length(word) - length($5)) <= $6
   GROUP BY word ORDER BY count(*) DESC, word`;
@@ -20,7 +25,7 @@ const EXISTING_WORDS_SQL = `
   SELECT word FROM unnest($1::text[], $2::smallint[]) AS variant (word, word_shard)
   WHERE (
     SELECT true FROM search_blocks
-    WHERE shard = word_shard AND last_word >= word AND first_word <= word AND ${BY_WORD_SQL}
+    WHERE shard = word_shard AND last_word >= word AND first_word <= word AND ${ALL_PARTITIONS_SQL}
       AND words[width_bucket(word, words)] = word
     LIMIT 1
   )`;

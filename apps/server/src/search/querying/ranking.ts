@@ -31,30 +31,25 @@ function scoreText(terms: TextScores[], textIndex: number): number {
   return sum;
 }
 
-function addRepeatBonus(bestScore: number, textCount: number): number {
-  return textCount > 1 ? bestScore + Math.round(REPEAT_BONUS * Math.log2(textCount)) : bestScore;
-}
+const computeRepeatBonus = (textCount: number): number =>
+  textCount > 0 ? Math.round(REPEAT_BONUS * Math.log2(textCount)) : 0;
 
-/** The score of the best text that contains one term, or 0 if none does. */
-function scoreTerm({ textStart, textEnd }: SegmentDocument, scores: TextScores): number {
-  const titleScore = scores[textStart] ?? 0;
-  let bestScore = titleScore && titleScore + TITLE_BONUS;
-  let textCount = 0;
-  for (let textIndex = textStart; textIndex < textEnd; textIndex++) {
-    const score = scores[textIndex] ?? 0;
-    if (score > bestScore) bestScore = score;
-    textCount += Number(score > 0);
-  }
-  return addRepeatBonus(bestScore, textCount);
+/** By text count. A logarithm for every candidate would be a large part of ranking. */
+const REPEAT_BONUSES = Uint8Array.from({ length: 1024 }, (_, count) => computeRepeatBonus(count));
+
+/** `bestScore` is the highest among the document's `textCount` matching texts. */
+export function scoreDocument(bestScore: number, titleScore: number, textCount: number): number {
+  const repeatBonus = REPEAT_BONUSES[textCount] ?? computeRepeatBonus(textCount);
+  return Math.max(bestScore, titleScore > 0 ? titleScore + TITLE_BONUS : 0) + repeatBonus;
 }
 
 /** The score of the best text that contains every term, or 0 if none does. */
-export function scoreTogether(document: SegmentDocument, terms: TextScores[]): number {
+export function scoreTogether(
+  { textStart, textEnd }: SegmentDocument,
+  terms: TextScores[]
+): number {
   const firstTerm = terms[0];
   if (!firstTerm) return 0;
-  if (terms.length === 1) return scoreTerm(document, firstTerm);
-
-  const { textStart, textEnd } = document;
   let bestScore = 0;
   let textCount = 0;
   for (let textIndex = textStart; textIndex < textEnd; textIndex++) {
@@ -62,13 +57,9 @@ export function scoreTogether(document: SegmentDocument, terms: TextScores[]): n
     const score = scoreText(terms, textIndex);
     if (score === 0) continue;
     textCount++;
-    bestScore = Math.max(bestScore, textIndex === textStart ? score + TITLE_BONUS : score);
+    bestScore = Math.max(bestScore, score);
   }
-  return addRepeatBonus(bestScore, textCount);
-}
-
-export function scoreApart(document: SegmentDocument, terms: TextScores[]): number {
-  return terms.reduce((sum, scores) => sum + scoreTerm(document, scores), 0);
+  return scoreDocument(bestScore, scoreText(terms, textStart), textCount);
 }
 
 export interface BestMessage {

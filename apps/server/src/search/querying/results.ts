@@ -7,6 +7,8 @@ import type { Match } from './matches';
 /** Text on both sides of a passage, for a match at its edge. */
 const MARGIN = 600;
 const PREVIEW_CHARACTERS = 1200;
+/** PostgreSQL reads the next chunk of results while the snippets of one are being cut. */
+const CHUNK_SIZE = 10;
 
 interface Row extends Omit<SearchResult, 'createdAt' | 'snippet'> {
   createdAt: Date;
@@ -51,12 +53,7 @@ const RESULTS_SQL = `
        LATERAL (SELECT * FROM conversations WHERE id = target.id LIMIT 1) AS conversation
   ORDER BY position`;
 
-export async function loadResults(
-  tx: Transaction,
-  matches: Match[],
-  query: Query
-): Promise<SearchResult[]> {
-  if (matches.length === 0) return [];
+async function loadChunk(tx: Transaction, matches: Match[], query: Query): Promise<SearchResult[]> {
   const terms = query.required.map(toTsquery);
   const { rows } = await tx.query<Row>({
     name: 'search-results',
@@ -70,9 +67,26 @@ export async function loadResults(
       terms.length > 1 ? MAX_RANKED_PASSAGES : 1,
     ],
   });
-  return rows.map(({ excerpt, createdAt, ...result }) => ({
-    ...result,
-    createdAt: createdAt.toISOString(),
-    snippet: cutSnippet(excerpt, query),
+  return rows.map(row => ({
+    conversationId: row.conversationId,
+    title: row.title,
+    source: row.source,
+    model: row.model,
+    createdAt: row.createdAt.toISOString(),
+    ordinal: row.ordinal,
+    matchCount: row.matchCount,
+    snippet: cutSnippet(row.excerpt, query),
   }));
+}
+
+export async function loadResults(
+  tx: Transaction,
+  matches: Match[],
+  query: Query
+): Promise<SearchResult[]> {
+  const chunks: Promise<SearchResult[]>[] = [];
+  for (let start = 0; start < matches.length; start += CHUNK_SIZE) {
+    chunks.push(loadChunk(tx, matches.slice(start, start + CHUNK_SIZE), query));
+  }
+  return (await Promise.all(chunks)).flat();
 }

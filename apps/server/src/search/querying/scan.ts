@@ -5,7 +5,8 @@ import type { PostingRange } from '../format/postings';
 
 export interface ScanOptions {
   includeSuccessors: boolean;
-  /** The only segments to read. The default is all of the user's. */
+  partition: number;
+  /** The only segments to read. The default is all of the user's in `partition`. */
   segmentIds?: string[];
 }
 
@@ -31,7 +32,10 @@ const buildScanSql = (condition: string): string => `
   ) AS block
   WHERE start < stop`;
 
-const SCAN_ALL = { name: 'search-scan-all', text: buildScanSql(BY_WORD_SQL) };
+const SCAN_ALL = {
+  name: 'search-scan-all',
+  text: buildScanSql(`partition = $6 AND ${BY_WORD_SQL}`),
+};
 const SCAN_SOME = { name: 'search-scan-some', text: buildScanSql('segment_id = ANY ($6)') };
 
 const HEADER = { isExactOffset: 16, lengthOffset: 17, byteLength: 21 };
@@ -56,11 +60,13 @@ function unpackRanges(bytes: Buffer, includeSuccessors: boolean): Map<string, Po
 export async function scanWord(
   tx: Transaction,
   word: QueryWord,
-  { includeSuccessors, segmentIds }: ScanOptions
+  { includeSuccessors, partition, segmentIds }: ScanOptions
 ): Promise<Map<string, PostingRange[]>> {
   const values = [...getWordRange(word), word.text, includeSuccessors];
   const result = await tx.query<{ packed: Buffer | null }>(
-    segmentIds ? { ...SCAN_SOME, values: [...values, segmentIds] } : { ...SCAN_ALL, values }
+    segmentIds
+      ? { ...SCAN_SOME, values: [...values, segmentIds] }
+      : { ...SCAN_ALL, values: [...values, partition] }
   );
   return unpackRanges(onlyRow(result).packed ?? Buffer.alloc(0), includeSuccessors);
 }

@@ -2,6 +2,7 @@ import { TOKENIZER_VERSION } from '@aforesaid/text';
 import { v7 as createId } from 'uuid';
 import { encodeArray } from '../../db/binary-array';
 import type { Transaction } from '../../db/database';
+import { choosePartition } from '../format/partitions';
 import { getTextLength, type BuiltSegment } from '../indexer';
 import type { BlockRow } from '../indexing/blocks';
 import type { DocumentAttributes } from './segment-cache';
@@ -15,13 +16,14 @@ const SPLIT_COLUMNS_SQL = `unnest(${[1, 2, 3, 4, 5].map(n => `string_to_array($$
 
 const INSERT_SEGMENT_SQL = `
   INSERT INTO search_segments
-    (user_id, id, import_id, tokenizer_version, text_length, conversation_ids, attributes)
-  VALUES (current_subject(), $1, $2, $3, $4, $5, $6)`;
+    (user_id, id, import_id, tokenizer_version, text_length, conversation_ids, attributes, partition)
+  VALUES (current_subject(), $1, $2, $3, $4, $5, $6, $7)`;
 
 const INSERT_BLOCKS_SQL = `
   INSERT INTO search_blocks
-    (user_id, segment_id, shard, first_word, last_word, words, offsets, postings, successors)
-  SELECT (SELECT current_subject()), $6, shard::smallint,
+    (user_id, segment_id, partition, shard, first_word, last_word,
+     words, offsets, postings, successors)
+  SELECT (SELECT current_subject()), $6, $7, shard::smallint,
          split_part(words, ' ', 1), split_part(words, ' ', -1), string_to_array(words, ' '),
          offsets::integer[], decode(postings, 'base64'), decode(successors, 'base64')
   FROM ${SPLIT_COLUMNS_SQL} AS line (shard, words, offsets, postings, successors)`;
@@ -44,6 +46,7 @@ export async function insertSegmentRows(
   blocks: BlockRow[]
 ): Promise<void> {
   const segmentId = createId();
+  const partition = choosePartition();
   const textLength = attributes.reduce((sum, [, , , , length]) => sum + length, 0);
   await Promise.all([
     tx.query(INSERT_SEGMENT_SQL, [
@@ -53,10 +56,12 @@ export async function insertSegmentRows(
       textLength,
       conversationIds,
       JSON.stringify(attributes),
+      partition,
     ]),
     tx.query(INSERT_BLOCKS_SQL, [
       ...joinColumns(blocks, ['shard', 'words', 'offsets', 'postings', 'successors']),
       segmentId,
+      partition,
     ]),
   ]);
 }
