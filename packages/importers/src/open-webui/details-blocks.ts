@@ -1,10 +1,11 @@
 import type { MessageInput } from '@aforesaid/contract';
 import { decodeXML } from 'entities/decode';
-import { createToolMessage, htmlAttribute, splitThinking } from '../core';
+import { codeOr, createToolMessage, htmlAttribute, splitThinking } from '../core';
 
 /** A `<details>` of any other type is the model's own text, as is one quoted in its reasoning. */
-const BLOCK =
-  /<details(?=\s)(?=[^<>]*\stype="(?:reasoning|tool_calls|code_interpreter)")([^<>]*)>([^]*?)(?:(?<!\n> )<\/details>|$)/g;
+const CODE_OR_BLOCK = codeOr(
+  /<details(?=\s)(?=[^<>]*\stype="(?:reasoning|tool_calls|code_interpreter)")([^<>]*)>([^]*?)(?:(?<!\n> )<\/details>|(?![^]))/
+);
 const SUMMARY = /^\s*<summary>[^]*?<\/summary>/;
 
 function readBlock(attributes: string, markup: string): MessageInput[] {
@@ -28,14 +29,15 @@ function readBlock(attributes: string, markup: string): MessageInput[] {
 /** A reply as versions up to 0.9 store it: text, with reasoning and tool use folded into it. */
 export function readDetailsBlocks(content: string): MessageInput[] {
   const messages: MessageInput[] = [];
-  let from = 0;
-  for (const block of content.matchAll(BLOCK)) {
-    const [whole, attributes = '', markup = ''] = block;
+  let textStart = 0;
+  for (const match of content.matchAll(CODE_OR_BLOCK)) {
+    const [source, code, , attributes = '', markup = ''] = match;
+    if (code !== undefined) continue;
     messages.push(
-      ...splitThinking(content.slice(from, block.index)),
+      ...splitThinking(content.slice(textStart, match.index)),
       ...readBlock(attributes, markup)
     );
-    from = block.index + whole.length;
+    textStart = match.index + source.length;
   }
-  return [...messages, ...splitThinking(content.slice(from))];
+  return [...messages, ...splitThinking(content.slice(textStart))];
 }

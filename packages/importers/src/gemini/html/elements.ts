@@ -152,18 +152,26 @@ const row: Element = conversion => {
   };
 };
 
-const cell: Element = (conversion, attributes) => {
+function readColumnSpan(attributes: string): number {
+  const columnSpan = htmlAttribute(attributes, 'colspan');
+  return /^[1-9]\d?$/.test(columnSpan) ? Number(columnSpan) : 1;
+}
+
+/** Markdown has no merged cells, so a cell with a `colspan` is followed by empty ones. */
+const convertCell: Element = (conversion, attributes) => {
   const { writer } = conversion;
   writer.space();
   if (writer.isSingleLine) return () => writer.space();
+  const columnSpan = readColumnSpan(attributes);
   if (conversion.headerRule) {
-    conversion.headerRule += CELL_RULES.get(htmlAttribute(attributes, 'align')) ?? ' --- |';
+    const cellRule = CELL_RULES.get(htmlAttribute(attributes, 'align')) ?? ' --- |';
+    conversion.headerRule += cellRule.repeat(columnSpan);
   }
   writer.isSingleLine = true;
   return () => {
     writer.isSingleLine = false;
     writer.space();
-    writer.write('|');
+    writer.write(`|${' |'.repeat(columnSpan - 1)}`);
   };
 };
 
@@ -187,8 +195,8 @@ export const ELEMENTS = new Map<string, Element>([
   ['li', listItem],
   ['table', table],
   ['tr', row],
-  ['th', cell],
-  ['td', cell],
+  ['th', convertCell],
+  ['td', convertCell],
   ['script', conversion => verbatim(conversion)],
   ['style', conversion => verbatim(conversion)],
 ]);

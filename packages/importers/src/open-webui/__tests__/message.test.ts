@@ -148,6 +148,11 @@ describe('assistant nodes', () => {
     expect(readReply({ content })).toEqual([['assistant', content]]);
   });
 
+  it('keeps reasoning markup in code', () => {
+    const content = '```html\n<details type="reasoning">Example</details>\n```';
+    expect(readReply({ content })).toEqual([['assistant', content]]);
+  });
+
   it('reads the answer phase of content_list', () => {
     const parts = [
       { phase: 'web_search', content: 'Results' },

@@ -30,6 +30,11 @@ describe('blocks', () => {
       '<table><thead><tr><th>A</th><th align="right">B</th></tr></thead><tbody><tr><td>x|y<br>z</td><td></td></tr></tbody></table>',
       '| A | B |\n| --- | --: |\n| x\\|y z | |',
     ],
+    [
+      'a header cell that spans two columns',
+      '<table><tr><th colspan="2">Size</th></tr><tr><td>3</td><td>4</td></tr></table>',
+      '| Size | |\n| --- | --- |\n| 3 | 4 |',
+    ],
     ['an indented page', '<p>\n    One\n    two\n  </p>', 'One two'],
   ])('converts %s', (_name, html, expected) => {
     expect(htmlToMarkdown(html)).toBe(expected);
