@@ -14,4 +14,3 @@ export const exportLinkSchema = z.object({
   path: z.string(),
   fileName: z.string(),
 });
-export type ExportLink = z.infer<typeof exportLinkSchema>;

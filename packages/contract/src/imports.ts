@@ -10,8 +10,7 @@ export const importCountsSchema = z.object({
 });
 export type ImportCounts = z.infer<typeof importCountsSchema>;
 
-export const importStatusSchema = z.enum(['parsing', 'uploading', 'done', 'failed']);
-export type ImportStatus = z.infer<typeof importStatusSchema>;
+const importStatusSchema = z.enum(['parsing', 'uploading', 'done', 'failed']);
 
 export const importFailureSchema = z.object({ title: z.string(), reason: z.string() });
 export type ImportFailure = z.infer<typeof importFailureSchema>;

@@ -10,7 +10,7 @@ import type { UserStorage } from './device-data';
 import { createRecentStore, type Bounds, type RecentStore } from './recent-store';
 
 // Android's AsyncStorage can be limited to 6 MB in all, and can't read back a value over 2 MB.
-export const SEARCH_BOUNDS: Bounds = { entries: 50, totalBytes: 1_200_000, entryBytes: 300_000 };
+const SEARCH_BOUNDS: Bounds = { entries: 50, totalBytes: 1_200_000, entryBytes: 300_000 };
 export const CONVERSATION_BOUNDS: Bounds = {
   entries: 50,
   totalBytes: 3_800_000,
