@@ -243,6 +243,7 @@ describe('matches', () => {
     ['far down a long answer', buildAnswer(`${paragraphs}otter\n\n${paragraphs}`)],
     ['in the hidden part of a prompt', buildPrompt(`${'word '.repeat(700)}otter`)],
     ['at the end of a long code line', buildAnswer(`~~~\n${codeLines}${'x = '.repeat(30)}otter`)],
+    ["in a code block's language", buildAnswer(`${paragraphs}~~~otter\nx = 1\n~~~`)],
   ] as const)('a match %s opens in view', async ([, message], { product }) => {
     const messages = buildMessages(40).with(21, message);
     const page = await openConversation(product, messages, { query: 'otter', size: 'small' });

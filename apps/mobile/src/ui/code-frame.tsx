@@ -13,7 +13,7 @@ const TICK_MS = 2000;
 
 interface CodeFrameProps {
   /** The language, or what the code is. */
-  title: string;
+  title: ReactNode;
   /** What the button copies, and its spoken name. */
   copy: CopyButtonProps;
   children: ReactNode;

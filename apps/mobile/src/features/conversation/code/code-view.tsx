@@ -13,15 +13,18 @@ import { grammarFor } from './grammars';
 const MAX_COLORED_CHARACTERS = 60_000;
 const NO_COLORS: Overlay[] = [];
 
-export function CodeView({ block: { excerpt, spans } }: { block: CodeBlock }): ReactElement {
+export function CodeView({ block }: { block: CodeBlock }): ReactElement {
+  const { excerpt, languageSpans, spans } = block;
   const colors = useCodeColors(excerpt);
   const text = useMemo(() => <Spans spans={overlay(spans, colors)} />, [spans, colors]);
-  const language = excerpt.language || 'text';
+  const title = (
+    <>
+      {excerpt.language ? <Spans spans={languageSpans} /> : 'text'}
+      {excerpt.start > 0 && ', continued'}
+    </>
+  );
   return (
-    <CodeFrame
-      title={excerpt.start > 0 ? `${language}, continued` : language}
-      copy={{ text: excerpt.code, label: 'Copy code' }}
-    >
+    <CodeFrame title={title} copy={{ text: excerpt.code, label: 'Copy code' }}>
       <SideScroll>
         <Text selectable variant="code" style={styles.code}>
           {text}

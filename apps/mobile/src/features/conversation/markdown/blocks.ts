@@ -19,6 +19,7 @@ export interface CodeExcerpt {
 export interface CodeBlock {
   type: 'code';
   excerpt: CodeExcerpt;
+  languageSpans: Span[];
   spans: Span[];
 }
 

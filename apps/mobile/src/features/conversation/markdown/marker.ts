@@ -8,11 +8,12 @@ export class Marker {
   /** The text of each match so far. */
   readonly matches: string[] = [];
   private readonly query: Query;
-  private readonly revealsAddresses: boolean;
+  /** Whether link URLs and code languages are matched too. */
+  private readonly marksMarkup: boolean;
 
-  constructor(query: Query, { revealsAddresses = false } = {}) {
+  constructor(query: Query, { marksMarkup = false } = {}) {
     this.query = query;
-    this.revealsAddresses = revealsAddresses;
+    this.marksMarkup = marksMarkup;
   }
 
   mark(spans: Span[]): Span[] {
@@ -40,12 +41,14 @@ export class Marker {
 
   code(excerpt: CodeExcerpt): CodeBlock {
     const text = excerpt.code.slice(excerpt.start, excerpt.end);
-    return { type: 'code', excerpt, spans: this.mark([{ text }]) };
+    const language = [{ text: excerpt.language }];
+    const languageSpans = this.marksMarkup ? this.mark(language) : language;
+    return { type: 'code', excerpt, languageSpans, spans: this.mark([{ text }]) };
   }
 
   /** Whether a link should spell out its address, because that is where the match is. */
   reveals(address: string): boolean {
-    return this.revealsAddresses && findMarks(address, this.query).length > 0;
+    return this.marksMarkup && findMarks(address, this.query).length > 0;
   }
 }
 

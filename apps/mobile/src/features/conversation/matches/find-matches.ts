@@ -57,7 +57,7 @@ export function neighbourOf(rows: MatchingRow[], match: Match | null, step: 1 | 
   return row ? { ordinal: row.ordinal, rowKey: row.rowKey, mark: position - row.before } : null;
 }
 
-/** A match in markup, such as a code block's language, can't be highlighted but still counts. */
+/** A match in markup, such as a link's title, can't be highlighted but still counts. */
 function countMatches(row: PieceRow, query: Query): number {
   if (findMarks(sourceOf(row), query).length === 0) return 0;
   return Math.max(1, readPiece(row, query).matches.length);

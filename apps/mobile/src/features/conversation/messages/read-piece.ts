@@ -15,7 +15,7 @@ export interface Reading {
 export function readPiece(row: PieceRow, query: Query): Reading {
   const reading = read(row, new Marker(query));
   const isMatchHidden = reading.matches.length === 0 && findMarks(sourceOf(row), query).length > 0;
-  return isMatchHidden ? read(row, new Marker(query, { revealsAddresses: true })) : reading;
+  return isMatchHidden ? read(row, new Marker(query, { marksMarkup: true })) : reading;
 }
 
 export function sourceOf({ piece }: PieceRow): string {

@@ -9,15 +9,16 @@ import { rowsOf } from './messages';
 
 const fox = parseQuery('fox');
 
-function spansOf(blocks: Block[], depth = 0): Span[] {
+function collectSpans(blocks: Block[], depth = 0): Span[] {
   if (depth > 7) throw new Error('Nested too deeply to draw');
   return blocks.flatMap(block => {
     if (block.type === 'rule') return [];
     if (block.type === 'math') return block.span;
-    if (block.type === 'quote') return spansOf(block.blocks, depth + 1);
-    if (block.type === 'table') return spansOf(block.rows.flat(), depth + 1);
+    if (block.type === 'code') return [...block.languageSpans, ...block.spans];
+    if (block.type === 'quote') return collectSpans(block.blocks, depth + 1);
+    if (block.type === 'table') return collectSpans(block.rows.flat(), depth + 1);
     if (block.type === 'list')
-      return spansOf(
+      return collectSpans(
         block.items.flatMap(item => item.blocks),
         depth + 1
       );
@@ -30,7 +31,7 @@ function checkMessage(content: string, role: 'user' | 'assistant') {
   let count = 0;
   for (const row of rowsOf(content, { role }).pieces) {
     const { blocks, matches } = readPiece(row, fox);
-    const spans = spansOf(blocks);
+    const spans = collectSpans(blocks);
     expect(sourceOf(row).length).toBeLessThan(5100);
     expect([...new Set(spans.flatMap(span => span.mark ?? []))]).toEqual([...matches.keys()]);
     expect(spans.filter(({ href }) => href && !/^(https?|mailto):/i.test(href))).toEqual([]);
