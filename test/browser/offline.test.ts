@@ -91,3 +91,14 @@ test("a deleted import's conversations are removed from the cache", async ({ pro
   await expect.poll(() => readResultTitles(page)).toEqual(['Markup']);
   expect(await readDeviceStorage(page)).not.toMatch(/sourdough|Bread/);
 });
+
+test("the server's root URL opens the app offline", async ({ product }) => {
+  product.expectFailedRequests(/./);
+  const page = await openSearch(product, { path: '/', offlineShell: true });
+  await expect.poll(() => readDeviceStorage(page)).toContain('sourdough');
+  await page.context().setOffline(true);
+
+  await page.goto('/');
+
+  await expect.poll(() => readResultTitles(page)).toEqual(ALL_TITLES);
+});

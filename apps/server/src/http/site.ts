@@ -11,6 +11,8 @@ export interface SiteFiles {
 
 const HASHED = 'public, max-age=31536000, immutable';
 const CHANGES_WITH_RELEASES = 'no-cache';
+// `/` is outside the service worker's scope, so offline it works only from the HTTP cache.
+const REDIRECT_CACHE_CONTROL = 'max-age=2592000';
 
 function serveFiles(where: { root?: string; path?: string }, caching: string): MiddlewareHandler {
   return serveStatic({
@@ -26,7 +28,10 @@ function serveFiles(where: { root?: string; path?: string }, caching: string): M
 
 export function siteRoutes({ webDir: root, connectorFile }: SiteFiles): Hono {
   const site = new Hono();
-  site.on('GET', ['/', '/app'], c => c.redirect('/app/'));
+  site.on('GET', ['/', '/app'], c => {
+    c.header('Cache-Control', REDIRECT_CACHE_CONTROL);
+    return c.redirect('/app/');
+  });
   if (root) {
     site.get('/app/assets/*', serveFiles({ root }, HASHED), () => {
       throw notFound('file');
