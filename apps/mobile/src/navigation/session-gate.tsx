@@ -12,7 +12,7 @@ const HOME: InitialState = { routes: [{ name: 'SearchTab' }] };
 /** Shows Sign-in or the app, and returns someone whose session expired to where they were. */
 export function SessionGate(): ReactElement | null {
   const session = useSession();
-  const { desktop } = useServices().platform;
+  const { desktop, files } = useServices().platform;
   const lastVisit = useRef<{ userId: string; state: InitialState } | null>(null);
   const hasLeft = session.status === 'signed-out' && !session.expiredUser;
 
@@ -21,6 +21,10 @@ export function SessionGate(): ReactElement | null {
     lastVisit.current.state = HOME;
     desktop?.resetAddress();
   }, [hasLeft, desktop]);
+
+  useEffect(() => {
+    if (session.status === 'signed-out') void files.removeSharedFiles?.();
+  }, [session.status, files]);
 
   if (session.status === 'restoring') return null;
   if (session.status === 'signed-out') return <SignInScreen />;

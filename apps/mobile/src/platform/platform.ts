@@ -37,6 +37,8 @@ export interface Files {
   pick(): Promise<PickedFile | null>;
   /** Offers text as a file. Cancelling is no error. */
   shareText(fileName: string, text: string): Promise<void>;
+  /** Deletes the temporary files that `shareText` wrote. Absent where it writes none. */
+  removeSharedFiles?(): Promise<void>;
   /** Saves a download without holding it in memory. Cancelling is no error. */
   saveDownload(download: ArchiveDownload): Promise<void>;
 }
