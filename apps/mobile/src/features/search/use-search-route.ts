@@ -2,6 +2,7 @@ import type { SearchResult } from '@aforesaid/contract';
 import { CommonActions, useNavigationState } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { Keyboard } from 'react-native';
+import { usePrefetchConversation } from '../../api/use-conversation';
 import type {
   ConversationParams,
   SearchParams,
@@ -42,8 +43,10 @@ export function useSearchRoute({
     paramsRef.current = params;
   }, [params]);
 
+  const prefetchConversation = usePrefetchConversation();
   const open = useCallback(
     ({ conversationId, ordinal }: SearchResult, query: string) => {
+      prefetchConversation(conversationId);
       Keyboard.dismiss();
       navigation.navigate('Conversation', {
         ...paramsRef.current,
@@ -52,7 +55,7 @@ export function useSearchRoute({
         at: ordinal ?? undefined,
       });
     },
-    [navigation]
+    [navigation, prefetchConversation]
   );
 
   const openId = (conversation?.params as ConversationParams | undefined)?.id;
