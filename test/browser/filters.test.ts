@@ -38,6 +38,17 @@ test('dragging the sheet closed discards its selection', async ({ product }) => 
   expect(await readResultTitles(page)).toEqual(ALL_TITLES);
 });
 
+test('the Date range chip shows the dates first', async ({ product }) => {
+  const page = await openSearch(product, { size: 'small' });
+
+  await getButton(page, 'Date range').click();
+
+  const headings = page.getByRole('dialog').getByRole('heading');
+  await expect
+    .poll(() => headings.allTextContents())
+    .toEqual(['Filters', 'Date range', 'Source', 'Model']);
+});
+
 test('filters are part of the URL', async ({ product }) => {
   const page = await openSearch(product);
 

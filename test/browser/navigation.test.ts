@@ -6,6 +6,7 @@ import type { Product } from '../support/product';
 import { openSearch } from './support/small-archive';
 import {
   buildConversation,
+  getButton,
   getQueryField,
   getResult,
   openTab,
@@ -69,6 +70,16 @@ test('pull-to-refresh requests only the first page', async ({ product }) => {
   await drag(page, { x: 200, y: 300 }, { x: 200, y: 500 });
 
   await expect.poll(() => requests.map(request => request.has('cursor'))).toEqual([false]);
+});
+
+test("the browser's Back closes an open dialog", async ({ product }) => {
+  const page = await openSearch(product);
+  await openTab(page, 'Settings');
+  await getButton(page, 'Delete account and all data').click();
+
+  await page.goBack();
+
+  await expect.poll(() => page.getByRole('dialog').count()).toBe(0);
 });
 
 test('the / key focuses the query field from another tab', async ({ product }) => {

@@ -3,10 +3,11 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCRIM } from './theme';
 import { ToastOutlet } from './toast';
+import { useScreenBlur } from './use-screen-blur';
 
 interface OverlayProps {
   label: string;
-  /** Called for a tap outside, Escape, and Android's Back. */
+  /** Called for a tap outside, Escape, and Back on Android or in a browser. */
   onClose(): void;
   children: ReactNode;
 }
@@ -14,6 +15,7 @@ interface OverlayProps {
 /** Dims the app and holds a dialog or sheet clear of the status bar and the keyboard. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
+  useScreenBlur(onClose);
   return (
     <Modal
       aria-label={label}

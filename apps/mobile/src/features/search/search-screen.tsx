@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import type { SearchStackScreenProps } from '../../navigation/routes';
 import { COLUMN_WIDTH, GUTTER, lazySheet, ScreenTitle, useRefresh } from '../../ui';
-import { FilterChips } from './filters/filter-chips';
+import { FilterChips, type FilterName } from './filters/filter-chips';
 import { useSavedFilters } from './filters/use-saved-filters';
 import { QueryField } from './query-field';
 import { ResultList } from './result-list';
@@ -20,7 +20,7 @@ export function SearchScreen(props: SearchStackScreenProps<'Search'>): ReactElem
   const inputRef = useRef<TextInput>(null);
   const results = search.found?.results ?? [];
   const focus = useSearchKeys({ inputRef, results, openId: route.openId });
-  const [isFiltering, setIsFiltering] = useState(false);
+  const [openFilter, setOpenFilter] = useState<FilterName | null>(null);
 
   // Pushes and running imports add conversations while another tab is in front. This follows the
   // tab, not the screen: Back from a conversation must find the list as it was left.
@@ -28,9 +28,9 @@ export function SearchScreen(props: SearchStackScreenProps<'Search'>): ReactElem
   const onReturn = useEffectEvent(search.update);
   useEffect(() => tab?.addListener('focus', () => onReturn()), [tab]);
 
-  function openFilters(): void {
+  function openFilters(filterName: FilterName): void {
     Keyboard.dismiss();
-    setIsFiltering(true);
+    setOpenFilter(filterName);
   }
 
   return (
@@ -46,11 +46,12 @@ export function SearchScreen(props: SearchStackScreenProps<'Search'>): ReactElem
         <FilterChips filters={filters} onOpen={openFilters} onChange={route.change} />
       </View>
       <ResultList route={route} search={search} focus={focus} refreshControl={refresh.control} />
-      {isFiltering && (
+      {openFilter && (
         <FiltersSheet
           filters={filters}
           onChange={route.change}
-          onClose={() => setIsFiltering(false)}
+          showsDatesFirst={openFilter === 'Date range'}
+          onClose={() => setOpenFilter(null)}
         />
       )}
     </View>

@@ -10,9 +10,11 @@ import { describeDateRange } from './date-range';
 /** On narrower phones the three chips fit one line only without their arrows. */
 const ARROWS_FROM_WIDTH = 350;
 
+export type FilterName = 'Source' | 'Model' | 'Date range';
+
 interface FilterChipsProps {
   filters: Filters;
-  onOpen(): void;
+  onOpen(filterName: FilterName): void;
   onChange(changes: Filters): void;
 }
 
@@ -31,7 +33,7 @@ export function FilterChips({ filters, onOpen, onChange }: FilterChipsProps): Re
       value: describeDateRange(filters),
       cleared: { from: undefined, to: undefined },
     },
-  ];
+  ] as const;
 
   return (
     <ChipRow>
@@ -43,10 +45,10 @@ export function FilterChips({ filters, onOpen, onChange }: FilterChipsProps): Re
             label={value}
             aria-label={`${name}: ${value}`}
             clear={{ label: `Clear ${name.toLowerCase()}`, onPress: () => onChange(cleared) }}
-            onPress={onOpen}
+            onPress={() => onOpen(name)}
           />
         ) : (
-          <Chip key={name} label={name} trailing={arrow} onPress={onOpen} />
+          <Chip key={name} label={name} trailing={arrow} onPress={() => onOpen(name)} />
         )
       )}
     </ChipRow>

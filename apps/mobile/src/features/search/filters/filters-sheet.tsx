@@ -9,6 +9,8 @@ import { ModelSection } from './model-section';
 
 interface FiltersSheetProps {
   filters: Filters;
+  /** On a small phone, the last section starts outside the viewport. */
+  showsDatesFirst: boolean;
   onChange(filters: Filters): void;
   onClose(): void;
 }
@@ -19,7 +21,12 @@ function toggled<T>(chosen: T[] = [], choice: T): T[] | undefined {
   return others.length > 0 ? others : undefined;
 }
 
-export function FiltersSheet({ filters, onChange, onClose }: FiltersSheetProps): ReactElement {
+export function FiltersSheet({
+  filters,
+  showsDatesFirst,
+  onChange,
+  onClose,
+}: FiltersSheetProps): ReactElement {
   const [draft, setDraft] = useState(filters);
   const [picking, setPicking] = useState<RangeEnd | null>(null);
   const edit = (changes: Filters): void => setDraft({ ...draft, ...changes });
@@ -35,6 +42,10 @@ export function FiltersSheet({ filters, onChange, onClose }: FiltersSheetProps):
     onChange(NO_FILTERS);
   }
 
+  const dateSection = (
+    <DateSection range={draft} picking={picking} onPicking={setPicking} onChange={edit} />
+  );
+
   return (
     <Sheet
       title="Filters"
@@ -42,6 +53,7 @@ export function FiltersSheet({ filters, onChange, onClose }: FiltersSheetProps):
       footer={<Button label="Apply" onPress={apply} />}
       onClose={onClose}
     >
+      {showsDatesFirst && dateSection}
       {/* The calendar takes the room of these, so that it opens in view. */}
       {!picking && (
         <>
@@ -69,7 +81,7 @@ export function FiltersSheet({ filters, onChange, onClose }: FiltersSheetProps):
           />
         </>
       )}
-      <DateSection range={draft} picking={picking} onPicking={setPicking} onChange={edit} />
+      {!showsDatesFirst && dateSection}
     </Sheet>
   );
 }
