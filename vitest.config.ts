@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // The default leaves one core idle, and these tests often wait for PostgreSQL or Chromium.
+    maxWorkers: '100%',
     projects: [
       {
         test: {
