@@ -1,29 +1,15 @@
-import { webcrypto } from 'node:crypto';
-import { decodeJwt, jwtVerify, SignJWT } from 'jose';
+import { decodeJwt, jwtVerify, SignJWT, type JWTPayload } from 'jose';
+import { LRUCache } from 'lru-cache';
 
 export const ACCESS_TOKEN_SECONDS = 15 * 60;
 
 const ALGORITHM = 'HS256';
 const AUDIENCE = 'aforesaid';
 
-const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
+/** By token. Verifying a signature takes a round trip to the thread pool. */
+const verifiedTokens = new LRUCache<string, { secret: string; payload: JWTPayload }>({ max: 1000 });
 
-/** Given the secret as bytes, jose would import the key again for every request. */
-function getKey(secret: string): Promise<webcrypto.CryptoKey> {
-  const key =
-    keysBySecret.get(secret) ??
-    webcrypto.subtle.importKey(
-      'raw',
-      Buffer.from(secret),
-      { name: 'HMAC', hash: 'SHA-256' },
-      false,
-      ['sign', 'verify']
-    );
-  keysBySecret.set(secret, key);
-  return key;
-}
-
-export async function signAccessToken(
+export function signAccessToken(
   secret: string,
   userId: string,
   sessionId?: string
@@ -34,18 +20,25 @@ export async function signAccessToken(
     .setSubject(userId)
     .setIssuedAt()
     .setExpirationTime(`${ACCESS_TOKEN_SECONDS} seconds`)
-    .sign(await getKey(secret));
+    .sign(Buffer.from(secret));
 }
 
 /** The token's user, or undefined if it is forged, damaged or expired. */
 export async function readAccessToken(secret: string, token: string): Promise<string | undefined> {
-  return jwtVerify(token, await getKey(secret), {
-    algorithms: [ALGORITHM],
-    audience: AUDIENCE,
-  }).then(
-    ({ payload }) => payload.sub,
-    () => undefined
-  );
+  const cached = verifiedTokens.get(token);
+  if (cached?.secret === secret && Date.now() < 1000 * (cached.payload.exp ?? 0)) {
+    return cached.payload.sub;
+  }
+  try {
+    const { payload } = await jwtVerify(token, Buffer.from(secret), {
+      algorithms: [ALGORITHM],
+      audience: AUDIENCE,
+    });
+    verifiedTokens.set(token, { secret, payload });
+    return payload.sub;
+  } catch {
+    return undefined;
+  }
 }
 
 /** The id of the session that issued `token`, or undefined if `token` is not valid. */
