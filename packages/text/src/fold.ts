@@ -26,7 +26,7 @@ const PLAIN_LETTERS: Record<string, string> = {
   '\u0629': '\u0647', // teh marbuta
   '\u0901': '\u0902', // candrabindu
 };
-const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+const SPECIAL_LETTERS = new RegExp(Object.keys(PLAIN_LETTERS).join('|'), 'g');
 /** Arabic-Indic and Persian digits. The low four bits of each code point are its value. */
 const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 /** Latin, Cyrillic and Hebrew words in which folding changes nothing but the case. */

@@ -83,12 +83,18 @@ export async function writeConversations(
   if (rows.length === 0) return;
   const segments = await buildSegments(rows.map(row => ({ ...row, source: to.source })));
   const vectors = listVectors(rows, segments);
-  await Promise.all([
+  const ids = rows.map(({ id }) => id);
+  const [replaced] = await Promise.all([
+    tx.query<{ id: string }>('SELECT id FROM conversations WHERE id = ANY ($1)', [ids]),
     upsertConversations(tx, rows, to),
-    tx.query('DELETE FROM messages WHERE conversation_id = ANY ($1)', [rows.map(({ id }) => id)]),
+    tx.query('DELETE FROM messages WHERE conversation_id = ANY ($1)', [ids]),
     insertMessages(tx, rows, vectors),
     to.source === 'gemini' && storePromptTimes(tx, rows),
   ]);
+  await removeFromIndex(
+    tx,
+    replaced.rows.map(({ id }) => id)
+  );
   await addToIndex(tx, segments);
 }
 

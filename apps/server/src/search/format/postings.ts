@@ -38,7 +38,9 @@ export function getPostingByteLength(gap: number): number {
 /** Returns the offset after the posting. */
 export function writePosting(buffers: PostingBuffers, offset: number, posting: Posting): number {
   const { postings, successors } = buffers;
-  successors.writeUInt16LE(posting.successorFilter, offset);
+  // Buffer's own 16-bit methods validate their arguments, which costs more than all the rest.
+  successors[offset] = posting.successorFilter & 0xff;
+  successors[offset + 1] = posting.successorFilter >>> 8;
   let end = offset;
   let remainder = posting.gap;
   for (; remainder > 0x7f; remainder >>>= 7) postings[end++] = (remainder & 0x7f) | 0x80;
@@ -86,10 +88,13 @@ export class PostingReader {
     if (offset >= end) return false;
 
     this.postingOffset = offset;
-    for (let shift = 0, byte = 0x80; byte > 0x7f; shift += 7) {
+    let byte = bytes[offset++] ?? 0;
+    let gap = byte & 0x7f;
+    for (let shift = 7; byte > 0x7f; shift += 7) {
       byte = bytes[offset++] ?? 0;
-      this.textIndex += (byte & 0x7f) << shift;
+      gap |= (byte & 0x7f) << shift;
     }
+    this.textIndex += gap;
     this.score = Math.max((bytes[offset++] ?? 0) - this.penalty, 1);
     this.nextOffset = offset;
     return true;
@@ -98,6 +103,7 @@ export class PostingReader {
   /** Requires a range that was fetched with its successor filters. */
   readSuccessorFilter(): number {
     const { bytes, start, successorsStart } = this.range;
-    return bytes.readUInt16LE(successorsStart + this.postingOffset - start);
+    const offset = successorsStart + this.postingOffset - start;
+    return (bytes[offset] ?? 0) | ((bytes[offset + 1] ?? 0) << 8);
   }
 }

@@ -21,7 +21,9 @@ export function remapBlock(
   newTextIndexes: Int32Array
 ): BlockRow | undefined {
   const byteLength = bytes.length / 2;
-  const buffers = { postings: Buffer.alloc(byteLength), successors: Buffer.alloc(byteLength) };
+  // Unlike Buffer.alloc, this takes small buffers from a pool.
+  const allocateBuffer = (): Buffer => Buffer.allocUnsafe(byteLength).fill(0);
+  const buffers = { postings: allocateBuffer(), successors: allocateBuffer() };
   let writeOffset = 0;
 
   const keptWords: string[] = [];

@@ -40,7 +40,15 @@ export function sortByRarity(lookups: Lookup[]): Lookup[] {
   return lookups.toSorted((a, b) => estimateRarity(b) - estimateRarity(a));
 }
 
-/** Fills `scores` from the postings in `ranges`, and returns the documents that have any. */
+/** 1 at the index of each of `documents`, and 0 for the segment's other documents. */
+function buildDocumentMask(segment: Segment, documents: SegmentDocument[]): Uint8Array {
+  const mask = new Uint8Array(segment.documents.length);
+  if (documents.length === mask.length) return mask.fill(1);
+  for (const { index } of documents) mask[index] = 1;
+  return mask;
+}
+
+/** Fills the term's scores from the postings in `ranges`, and returns the documents that have any. */
 function scoreSegment(
   { segment, documents, scoresByTerm }: SegmentCandidates,
   { termIndex, successorMask }: Lookup,
@@ -50,11 +58,14 @@ function scoreSegment(
   const { documentIndexes } = segment;
   // A phrase scores the sum of its words, in the texts that contain all of them.
   const earlierScores = scoresByTerm[termIndex]?.byText;
+  const isCandidate = buildDocumentMask(segment, documents);
   const textCounts = new Array<number>(byDocument.length).fill(0);
   for (const range of ranges) {
     const reader = new PostingReader(range);
     while (reader.readNext()) {
       const { textIndex } = reader;
+      const index = documentIndexes[textIndex] ?? 0;
+      if (isCandidate[index] === 0) continue;
       const earlierScore = earlierScores?.[textIndex] ?? 0;
       if (earlierScores && earlierScore === 0) continue;
       if (successorMask && (reader.readSuccessorFilter() & successorMask) !== successorMask) {
@@ -64,7 +75,6 @@ function scoreSegment(
       const previousScore = byText[textIndex] ?? 0;
       if (score <= previousScore) continue;
 
-      const index = documentIndexes[textIndex] ?? 0;
       byText[textIndex] = score;
       byDocument[index] = Math.max(byDocument[index] ?? 0, score);
       if (previousScore === 0) textCounts[index] = (textCounts[index] ?? 0) + 1;
@@ -72,10 +82,7 @@ function scoreSegment(
   }
 
   const matched: SegmentDocument[] = [];
-  // With all of the segment's documents, the index is known without reading each of them.
-  const isWholeSegment = documents === segment.documents;
-  documents.forEach((document, listIndex) => {
-    const index = isWholeSegment ? listIndex : document.index;
+  segment.documents.forEach((document, index) => {
     const textCount = textCounts[index];
     if (!textCount) return;
     const titleScore = byText[document.textStart] ?? 0;

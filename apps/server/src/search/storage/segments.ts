@@ -5,12 +5,7 @@ import { readConversations } from '../../conversations/read';
 import type { Transaction } from '../../db/database';
 import { buildSegments, SEGMENT_LIMITS, type BuiltSegment } from '../indexer';
 import { shrinkSegment } from './shrink-segment';
-import {
-  insertSegments,
-  listConversationIds,
-  replacePassages,
-  updateMessageVectors,
-} from './write-rows';
+import { insertSegments, replacePassages, updateMessageVectors } from './write-rows';
 
 /** An import's segments that are less than half full are merged when there are this many. */
 const MERGE_THRESHOLD = 8;
@@ -24,15 +19,20 @@ interface SegmentMembers {
 }
 
 /**
- * Returns the segments that `findSegments` selects, and keeps the user's other transactions from
- * replacing any segment. Transactions that only add segments never take the lock.
+ * Keeps the user's other transactions from replacing any segment. Transactions that only add
+ * segments never take the lock.
  */
+function lockIndex(tx: Transaction): Promise<void> {
+  return lockNames(tx, ['search segments']);
+}
+
+/** Returns the segments that `findSegments` selects, and locks the index if there are any. */
 async function lockSegments(
   tx: Transaction,
   findSegments: () => Promise<SegmentMembers[]>
 ): Promise<SegmentMembers[]> {
   if ((await findSegments()).length === 0) return [];
-  await lockNames(tx, ['search segments']);
+  await lockIndex(tx);
   // The previous lock holder may have replaced them.
   return findSegments();
 }
@@ -76,17 +76,20 @@ async function rebuildSegments(tx: Transaction, segments: SegmentMembers[]): Pro
   await insertSegments(tx, await buildSegments(conversations), tokenizerVersion);
 }
 
-/** Call after deleting conversations. Cascades from an import or an account need no call. */
+/** Call after deleting or updating conversations. Cascades from an import or account need none. */
 export async function removeFromIndex(tx: Transaction, conversationIds: string[]): Promise<void> {
+  if (conversationIds.length === 0) return;
   const removedIds = new Set(conversationIds.map(id => id.toLowerCase()));
-  const segments = await lockSegments(tx, () => findSegmentsContaining(tx, conversationIds));
+  const [, segments] = await Promise.all([
+    lockIndex(tx),
+    findSegmentsContaining(tx, conversationIds),
+  ]);
   const limit = pLimit(SHRINK_CONCURRENCY);
   await Promise.all(segments.map(({ id }) => limit(() => shrinkSegment(tx, id, removedIds))));
 }
 
-/** Call after inserting or updating conversations, with the segments built from them. */
+/** Adds the segments built from conversations that are not in the index. */
 export async function addToIndex(tx: Transaction, segments: BuiltSegment[]): Promise<void> {
-  await removeFromIndex(tx, listConversationIds(segments));
   await Promise.all([insertSegments(tx, segments), replacePassages(tx, segments)]);
   for (const importId of new Set(segments.map(segment => segment.importId))) {
     const smallSegments = await lockSegments(tx, () => findSegmentsToMerge(tx, importId));
@@ -129,6 +132,7 @@ export async function rebuildOutdatedSegments(tx: Transaction): Promise<number> 
   const conversationIds = segments.flatMap(segment => segment.conversationIds);
   const rebuilt = await buildSegments(await readConversations(tx, conversationIds));
   await updateMessageVectors(tx, rebuilt);
+  await removeFromIndex(tx, conversationIds);
   await addToIndex(tx, rebuilt);
   return segments.length;
 }

@@ -96,7 +96,7 @@ export async function insertSegments(
   );
 }
 
-export function listConversationIds(segments: BuiltSegment[]): string[] {
+function listConversationIds(segments: BuiltSegment[]): string[] {
   return segments.flatMap(({ conversations }) => conversations.map(({ id }) => id));
 }
 

@@ -1,0 +1,18 @@
+import { expect, it } from 'vitest';
+import { WordTable } from '../indexing/word-table';
+
+it("keeps every word's id as the table grows", () => {
+  const table = new WordTable();
+  const words = Array.from({ length: 20_000 }, (_, index) => `${index % 2 ? 'w' : '库'}${index}`);
+  for (const word of words) table.internWord(word);
+  expect(words.map(word => table.internWord(word))).toEqual([...words.keys()]);
+});
+
+it('orders words by code point, as PostgreSQL does', () => {
+  const table = new WordTable();
+  const expected = ['a', 'ab', 'b', 'é', '﨑', '𠮷'];
+  const sorted = expected
+    .toReversed()
+    .sort((a, b) => table.compareWords(table.internWord(a), table.internWord(b)));
+  expect(sorted).toEqual(expected);
+});
