@@ -1,13 +1,14 @@
 import {
   LIMITS,
   searchRequestSchema,
+  UNKNOWN_MODEL,
   type SearchPage,
   type SearchRequest,
   type SearchResult,
 } from '@aforesaid/contract';
 import type { Stored } from '@aforesaid/server/conversations/read';
 import { isPrompt } from '@aforesaid/server/conversations/turns';
-import { createFilterPredicate, toFilters } from '@aforesaid/server/search/querying/filters';
+import { toFilters, type Filters } from '@aforesaid/server/search/querying/filters';
 import {
   cutSnippet,
   matchConversation,
@@ -34,6 +35,16 @@ function byRank(a: Found, b: Found): number {
   );
 }
 
+function matchesFilters(conversation: Stored, [sources, models, from, before]: Filters): boolean {
+  const createdAt = new Date(conversation.createdAt);
+  return (
+    (!sources || sources.includes(conversation.source)) &&
+    (!models || models.includes(conversation.model ?? UNKNOWN_MODEL)) &&
+    (!from || createdAt >= from) &&
+    (!before || createdAt < before)
+  );
+}
+
 function toResult({ conversation, ordinal, matchCount }: Found, query: Query): SearchResult {
   const { id, title, source, model, createdAt, messages } = conversation;
   const shown = ordinal === null ? (messages.find(isPrompt) ?? messages[0]) : messages[ordinal];
@@ -45,13 +56,11 @@ function toResult({ conversation, ordinal, matchCount }: Found, query: Query): S
 export function searchAll(conversations: Stored[], request: SearchRequest): SearchPage {
   const search = checked(searchRequestSchema, request, 400);
   const start = checked(cursorSchema, search.cursor, 400);
-  const matchesFilters = createFilterPredicate(toFilters(search));
+  const filters = toFilters(search);
   const { q } = search;
   const query = parseQuery(q);
   const found = conversations
-    .filter(({ source, model, createdAt }) =>
-      matchesFilters({ source, model, createdAt: Date.parse(createdAt) })
-    )
+    .filter(conversation => matchesFilters(conversation, filters))
     .flatMap(conversation => {
       const contents = conversation.messages.map(({ content }) => content);
       const match = q ? matchConversation({ ...conversation, contents }, query) : UNSEARCHED;
