@@ -46,11 +46,13 @@ export function createRouter(): Router {
 function routeKind(security: RouteConfig['security'], guards: MiddlewareHandler[]): DefineRoute {
   return (route, limits) => {
     const { bodyBytes, timeoutMs } = { ...DEFAULT_LIMITS, ...limits };
+    // The Node adapter never reads the body of a GET.
+    const bodyChecks = route.method === 'get' ? [] : limitBody(bodyBytes);
     return {
       ...route,
       security,
       // The guards come first, so that a stranger's body is never read.
-      middleware: [timeout(timeoutMs), guards, route.middleware ?? [], limitBody(bodyBytes)].flat(),
+      middleware: [timeout(timeoutMs), guards, route.middleware ?? [], bodyChecks].flat(),
       responses: { ...route.responses, default: errorReply },
       'x-limits': { bodyBytes, timeoutMs },
     };
