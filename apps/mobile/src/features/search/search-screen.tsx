@@ -1,16 +1,15 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import type { SearchStackScreenProps } from '../../navigation/routes';
-import { COLUMN_WIDTH, GUTTER, lazySheet, ScreenTitle, useRefresh } from '../../ui';
+import { COLUMN_WIDTH, GUTTER, ScreenTitle, useRefresh } from '../../ui';
 import { FilterChips, type FilterName } from './filters/filter-chips';
+import { FiltersSheet } from './filters/filters-sheet';
 import { useSavedFilters } from './filters/use-saved-filters';
 import { QueryField } from './query-field';
 import { ResultList } from './result-list';
 import { useSearchKeys } from './use-search-keys';
 import { useSearchResults } from './use-search-results';
 import { useSearchRoute } from './use-search-route';
-
-const FiltersSheet = lazySheet(async () => (await import('./filters/filters-sheet')).FiltersSheet);
 
 export function SearchScreen(props: SearchStackScreenProps<'Search'>): ReactElement {
   const route = useSearchRoute(props);
