@@ -25,6 +25,13 @@ const PLAIN_LETTERS: Record<string, string> = {
   '\u06a9': '\u0643', // Persian kaf
   '\u0629': '\u0647', // teh marbuta
   '\u0901': '\u0902', // candrabindu
+  // Malayalam chillus, which are also written as a consonant and a virama.
+  '\u0d7a': '\u0d23\u0d4d',
+  '\u0d7b': '\u0d28\u0d4d',
+  '\u0d7c': '\u0d30\u0d4d',
+  '\u0d7d': '\u0d32\u0d4d',
+  '\u0d7e': '\u0d33\u0d4d',
+  '\u0d7f': '\u0d15\u0d4d',
 };
 const SPECIAL_LETTERS = new RegExp(Object.keys(PLAIN_LETTERS).join('|'), 'g');
 /** Arabic-Indic and Persian digits. The low four bits of each code point are its value. */

@@ -27,6 +27,7 @@ describe('tokenization', () => {
     ['oʻzbek', ["o'zbek"], []],
     ['ज़रूर हूँ', ['जरूर', 'हूं'], []],
     ['தமிழ் மொழி', ['மொழி'], ['மழ']],
+    ['അവന്\u200d വന്നു', ['അവൻ'], []],
     ['np.array', ['array', 'np.array', 'np.arr'], ['array.np']],
     ['src/app/main.ts', ['main.ts', 'app/main'], ['src/main']],
     ['bob@example.com', ['example', 'bob@example.com'], []],
