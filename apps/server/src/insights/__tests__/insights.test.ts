@@ -19,7 +19,10 @@ beforeAll(async () => {
 beforeEach(async () => {
   client = createArchiveClient(await server.signIn());
 });
-afterAll(() => server.close());
+afterAll(async () => {
+  vi.useRealTimers();
+  await server.close();
+});
 
 const getInsights = (query = ''): Promise<Insights> => client.fetchJson('GET', `/insights${query}`);
 
