@@ -1,10 +1,8 @@
 import { UnreachableError } from '@aforesaid/contract';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
-import { describeError } from '../lib/describe-error';
 import { ErrorState, LoadingState } from './notices';
-import { useToast } from './toast';
 
-interface FallbackProps<Props> {
+export interface FallbackProps<Props> {
   props: Props;
   error: Error | null;
   retry(): void;
@@ -20,7 +18,7 @@ export interface LazyComponent<Props> {
  * A component whose code loads on first use. Unlike `React.lazy` it can retry a failed download,
  * and it isn't delayed by the 300 ms for which Suspense keeps a fallback visible.
  */
-function createLazyComponent<Props extends object>(
+export function createLazyComponent<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
   Fallback: ComponentType<FallbackProps<Props>>
 ): LazyComponent<Props> {
@@ -56,19 +54,4 @@ export function lazyScreen<Props extends object>(
   return createLazyComponent(load, ({ error, retry }) =>
     error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />
   );
-}
-
-/** If its code can't be fetched, the sheet says so in a toast and closes. */
-export function lazySheet<Props extends { onClose(): void }>(
-  load: () => Promise<ComponentType<Props>>
-): LazyComponent<Props> {
-  return createLazyComponent(load, function ClosedSheet({ props: { onClose }, error }) {
-    const showToast = useToast();
-    useEffect(() => {
-      if (!error) return;
-      showToast({ message: describeError(error) });
-      onClose();
-    }, [error, onClose, showToast]);
-    return null;
-  });
 }

@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { countOf, formatCount } from '../../../lib/format';
-import { GUTTER, IconButton, StatusPill, Text } from '../../../ui';
+import { GUTTER, IconButton, StatusPill, Text, useAnnouncement } from '../../../ui';
 import type { Matches } from './use-matches';
 
 /** What the list leaves free at its end, so that its last line can scroll clear of the bar. */
@@ -21,9 +21,7 @@ export function MatchBar({ words, matches, bottom }: MatchBarProps): ReactElemen
   const isCounted = matches.total !== null;
 
   // iOS has no live regions.
-  useEffect(() => {
-    if (isCounted && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(countLabel);
-  }, [isCounted, countLabel]);
+  useAnnouncement(isCounted && Platform.OS === 'ios' ? countLabel : null);
 
   return (
     <View style={[styles.dock, { bottom }]}>
