@@ -15,6 +15,7 @@ import {
   type Fields,
 } from '../core';
 import type { ReadOutcome } from '../export-plan';
+import { createAiStudioId } from './ai-studio-id';
 
 /** Uploads are stored as Drive ids or as bytes, never with a name. */
 const MEDIA_PLACEHOLDERS = Object.entries({
@@ -78,15 +79,17 @@ function readChunk(chunk: Fields): MessageInput[] {
 /** A chat that AI Studio saved to Drive, under its title. */
 export function readAiStudioChat(record: Fields, path: string): ReadOutcome {
   const { systemInstruction } = record;
+  const chunks = asFieldsList(asFields(record.chunkedPrompt).chunks);
+  const title = firstText(record.title, baseName(path).replace(/\.(json|txt)$/i, ''));
   return finishConversation({
-    externalId: asId(record.id),
-    title: firstText(record.title, baseName(path).replace(/\.(json|txt)$/i, '')),
+    externalId: asId(record.id) || createAiStudioId(chunks, title),
+    title,
     fallbackModel: asText(asFields(record.runSettings).model).replace(/^models\//, ''),
     createdAt: toIsoTime(record.createTime),
     updatedAt: toIsoTime(record.updateTime),
     messages: [
       { role: 'system', content: asText(systemInstruction) || textOf(asFields(systemInstruction)) },
-      ...asFieldsList(asFields(record.chunkedPrompt).chunks).flatMap(readChunk),
+      ...chunks.flatMap(readChunk),
     ],
   });
 }

@@ -15,7 +15,8 @@ import {
 } from '../core';
 import type { ReadOutcome } from '../export-plan';
 
-const FILE_STEM = /conversation_\d+(?=[^/]*$)/;
+/** Takeout appends `(1)` to another file of the same name. A browser's ` (1)` is the same file. */
+const FILE_STEM = /conversation_\d+(?:\(\d+\))?(?=[^/]*$)/;
 
 export function isWorkspaceChat(record: Fields): boolean {
   return Array.isArray(record.conversation_turns);

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { conversationsOf, looseFile } from '../../__tests__/support/read';
 
 const PROMPT_CHUNK = { role: 'user', text: 'Hi' };
@@ -56,4 +56,77 @@ it.each([
   ],
 ])('reads the chunk %j', async (chunk, expected) => {
   expect((await readChat([PROMPT_CHUNK, chunk])).messages.slice(1)).toEqual([expected]);
+});
+
+describe('externalId', () => {
+  const buildChunk = (role: string, text: string, minute: number) => ({
+    role,
+    text,
+    createTime: `2026-03-19T13:0${minute}:00.250Z`,
+  });
+  const prompt = buildChunk('user', 'Write a poem', 0);
+  const answer = buildChunk('model', 'Ice', 1);
+  const followUp = buildChunk('user', 'Longer', 2);
+  const otherFollowUp = buildChunk('user', 'Shorter', 3);
+  const branchStart = [prompt, { ...answer, branchParent: { promptId: 'prompts/p1' } }];
+  type ChatFile = [name: string, chunks: object[]];
+
+  async function readId([name, chunks]: ChatFile): Promise<string> {
+    const file = looseFile(name, { chunkedPrompt: { chunks } });
+    return (await conversationsOf('gemini', file))[0]!.externalId;
+  }
+
+  it('has the form that archives store', async () => {
+    expect(await readId(['Poem', [prompt]])).toBe('ai-studio:1773925200250-bfe052015ccae542');
+  });
+
+  it.each<[string, ChatFile, ChatFile]>([
+    ['a chat grows', ['Poem', [prompt]], ['Poem', [prompt, answer, followUp]]],
+    ['the file gains an extension', ['Poem', [prompt]], ['Poem.json', [prompt, answer]]],
+    [
+      'a chat that starts with undated chunks grows',
+      ['Poem', [PROMPT_CHUNK, prompt]],
+      ['Poem', [PROMPT_CHUNK, prompt, answer]],
+    ],
+    [
+      'a branch grows',
+      ['Branch of Poem', [...branchStart, followUp]],
+      ['Branch of Poem', [...branchStart, followUp, otherFollowUp]],
+    ],
+  ])('stays the same when %s', async (_, before, after) => {
+    expect(await readId(after)).toBe(await readId(before));
+  });
+
+  it.each<[string, ChatFile, ChatFile]>([
+    [
+      'chats that start with the same prompt at different times',
+      ['Poem', [prompt]],
+      ['Poem', [buildChunk('user', prompt.text, 5)]],
+    ],
+    [
+      'undated chats that start with the same prompt',
+      ['Poem', [PROMPT_CHUNK, { role: 'model', text: 'Ice' }]],
+      ['Poem', [PROMPT_CHUNK, { role: 'model', text: 'Snow' }]],
+    ],
+    ['a chat and its branch', ['Poem', [prompt, answer]], ['Poem', [...branchStart, followUp]]],
+    ['a chat and its unused branch', ['Poem', [prompt, answer, followUp]], ['Poem', branchStart]],
+    [
+      'two branches',
+      ['Branch of Poem', [...branchStart, followUp]],
+      ['Branch of Poem', [...branchStart, otherFollowUp]],
+    ],
+    [
+      'two branches whose branchParent chunk was deleted',
+      ['Branch of Poem', [prompt, followUp]],
+      ['Branch of Poem', [prompt, otherFollowUp]],
+    ],
+    ['a chat and its renamed copy', ['Poem', [prompt, answer]], ['Poem (2)', [prompt, followUp]]],
+    [
+      'two copies',
+      ['Copy of Poem', [prompt, answer, followUp]],
+      ['Copy of Poem', [prompt, answer, otherFollowUp]],
+    ],
+  ])('differs between %s', async (_, first, second) => {
+    expect(await readId(second)).not.toBe(await readId(first));
+  });
 });

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { conversationsOf, looseFile } from '../../__tests__/support/read';
 
-async function readChat(record: object) {
-  const [conversation] = await conversationsOf('gemini', looseFile('conversation_17.txt', record));
+async function readChat(record: object, fileName = 'conversation_17.txt') {
+  const [conversation] = await conversationsOf('gemini', looseFile(fileName, record));
   return conversation!;
 }
 
@@ -20,6 +20,14 @@ it('takes the id from the file name and the other fields from the record', async
     createdAt: '2026-04-21T09:12:00.625Z',
     updatedAt: '2026-04-21T09:13:00.000Z',
   });
+});
+
+it.each([
+  ['conversation_17(1).txt', 'conversation_17(1)'],
+  ['conversation_17 (1).txt', 'conversation_17'],
+])('gives the file %s the id %s', async (fileName, expected) => {
+  const record = { conversation_turns: [{ user_turn: { prompt: 'Prompt' } }] };
+  expect((await readChat(record, fileName)).externalId).toBe(expected);
 });
 
 it('keeps array order regardless of turn_index', async () => {
