@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { cleanAnswer } from '../text';
+import { cleanAnswer, resolveMarkers } from '../text';
 import { marker } from './support/messages';
 
 const lines = (...each: string[]) => each.join('\n');
@@ -21,7 +21,14 @@ describe('markers', () => {
     [`A ${marker('filecite', 'turn0file0', 'L1-L9')}${marker('memcite')}`, 'A'],
     ['Said \ue203so\ue204 here\ue206.', 'Said so here.'],
     ['Stopped. \ue200cite\ue202turn0sea', 'Stopped.'],
-    ['A stray \ue200sign keeps the rest.', 'A stray sign keeps the rest.'],
+    ['Stopped. \ue200genui\ue202{"list":{"items":["Clay","Sa', 'Stopped. - Clay'],
+    ['So. \ue200cite\ue202turn0search4\ue202turn0search7\n- Next', 'So.\n- Next'],
+    ['So \ue200cite\ue202turn0search4 and so on.\ue201', 'So and so on.'],
+    ['| \ue200entity\ue202["software","GPT-2"] small |', '| GPT-2 small |'],
+    [`So. ${cite}\ue201\n\nNext`, 'So.\n\nNext'],
+    ['1. Raku\ue206\n2. Ash\ue206', '1. Raku\n2. Ash'],
+    [`\ue203So. ${cite}\ue206`, 'So.'],
+    [`\`\`\`c\nrun(); // ${cite}\n\`\`\``, '```c\nrun(); //\n```'],
     ['It is so【6†source】【12:3†a.pdf†L1-L4】.', 'It is so.'],
     ['So. :contentReference[oaicite:0]{index=0}', 'So.'],
     ['【{"image_fetch": "blue vase"}】Vase', 'Vase'],
@@ -40,6 +47,32 @@ describe('markers', () => {
     ];
     const widget = JSON.stringify({ checklist: { list_id: 'x', mode: 'two_up', items } });
     expect(cleanAnswer(marker('genui', widget))).toBe('- Clay · two "bags"\n- sponge');
+  });
+});
+
+describe('icon font glyphs', () => {
+  const ALL_GLYPHS = '\ue200\ue201\ue202\ue203\ue204\ue205\ue206';
+
+  it.each([ALL_GLYPHS, '\ue200jo\ue202~/src\ue201 $ ls', '\ue203main\ue204 ok\ue206'])(
+    'keeps the prompt %j',
+    text => expect(resolveMarkers(text)).toBe(text)
+  );
+
+  it.each([
+    ALL_GLYPHS,
+    `Pick one of ${[...ALL_GLYPHS].join(' ')} for the bar.`,
+    'A stray \ue200sign keeps the rest.',
+    'Set `icon = "\ue203main\ue204"`.',
+    '```sh\nPS1="\ue200jo\ue201 \ue206"\n```',
+  ])('keeps the answer %j', text => expect(cleanAnswer(text)).toBe(text));
+
+  it('keeps the glyphs of an answer that also has a citation', () => {
+    const text = 'Use \ue204 or \ue205 as in `\ue203a\ue206`.';
+    expect(cleanAnswer(`${text} ${cite}`)).toBe(text);
+  });
+
+  it('removes the markers of an answer that is pasted into a prompt', () => {
+    expect(resolveMarkers(`Is \ue205 right? \ue203So.\ue204 ${cite}`)).toBe('Is \ue205 right? So.');
   });
 });
 
@@ -88,6 +121,10 @@ describe('writing blocks', () => {
       'Bye'
     );
     expect(cleanAnswer(text)).toBe('Here:\n\n**Our "kiln"**\n\nDear Jo\n\n- a\nBye');
+  });
+
+  it("keeps text with braces on the opening fence's line", () => {
+    expect(cleanAnswer(':::writing{id="1"} Dear {name}, hello\n:::')).toBe('Dear {name}, hello\n');
   });
 
   it.each([':::tip\nOther tools use these too.\n:::', '```md\n:::writing{id="1"}\nA\n:::\n```'])(

@@ -2,52 +2,115 @@ import { codeOr, isWebAddress, link, replaceOutsideCode } from '../../core';
 import { isReferenceId, stringsIn } from './widget-data';
 import { formatWidget } from './widgets';
 
-const SEPARATOR = '\ue202';
-/** Stands where something was removed, until the space before it has been seen to. */
-const GAP = '\ue206';
+// Icon fonts have glyphs at the same code points, so one is removed only where it acts as markup.
+const PRIVATE_USE_CHARACTER = /[\ue200-\ue206]/;
+const FIELD_SEPARATOR = '\ue202';
 
-const ANY_SIGN = /[\ue200-\ue206]/;
-const SIGNS = / ?[\ue200-\ue206]+/g;
-/** The second form is a marker at the very end of an answer that was stopped. */
-const MARKER = /\ue200(\w+)(?:((?:\ue202[^\ue200\ue201]*)?)\ue201|\ue202[\w\ue202]*$)/g;
+const FIELD_FORMS = [
+  /(?:\ue202(?:turn\d\w+|L\d+-L\d+))+(?![,:#-]?\w|\ue202)/, // references, closed or not
+  /\ue202[[{][^\ue200\ue201]*(?=\ue201)/, // JSON, which can span lines
+  /(?:\ue202[^\ue200\ue201\n]*)?(?=\ue201)/, // plain fields, or none
+  /\ue202[\w\ue202]*(?![\s\S])/, // plain fields at the end of a stopped answer
+  /\ue202\[[^\ue200\]\n]*\]/, // an entity that the model didn't close
+  /\ue202[[{][^\ue200\n]*(?![\s\S])/, // JSON at the end of a stopped answer
+];
+const MARKER = new RegExp(
+  `\ue200(\\w+)(${FIELD_FORMS.map(form => form.source).join('|')})\ue201*`,
+  'g'
+);
+const MARKER_IN_PROSE = codeOr(MARKER);
+
+const CITATION_EVIDENCE = /\ue203\S[^\ue203\ue204]*\ue204|turn\d+[a-z]+\d/;
+/** The ends of a cited passage, and the remains of a marker that lacks its start. */
+const CITATION_DELIMITER = codeOr(
+  /\ue203(?=\S)|(?<=\S)[\ue201\ue204\ue206]|\ue201$|\ue202(?=turn\d)/
+);
+/** The delimiters that also occur in answers without a citation. */
+const TRAILING_DELIMITER = codeOr(/(?<=[^\s\ue000-\uf8ff])\ue206(?= *$)|\ue201(?![\s\S])/);
+
 /** Without the dagger or the JSON, these brackets are ordinary Chinese and Japanese punctuation. */
 const BRACKETED = codeOr(/【(?:[^【】†\n]{0,40}†[^【】\n]*|\{"\w+": ?"[^【】\n]*"\})】/);
 const UNRESOLVED_CITATION =
   /(?:&#8203;)?(?:``【oaicite:\d+】``|::?contentReference\[oaicite:\d+\]\{index=\d+\})(?:&#8203;)?/g;
 
+/** Marks a removal until `closeGaps` runs. Stored text never contains U+0000. */
+const GAP = '\0';
+const GAPS = new RegExp(` ?${GAP}+`, 'g');
+
 /** `entity_metadata` repeats the name of the `entity` marker before it. */
 const KIND_WITHOUT_TEXT = /^(?:i|image_group|entity_metadata)$|cite$/;
 
+const isJson = (field: string): boolean => /^[[{]/.test(field);
+const splitFields = (source: string): string[] => source.split(FIELD_SEPARATOR).slice(1);
+
 function formatField(field: string): string {
-  if (/^[[{]/.test(field)) return formatWidget(field);
+  if (isJson(field)) return formatWidget(field);
   return isReferenceId(field) ? '' : field;
 }
 
 function formatMarker(kind: string, fields: string[]): string {
   const [first = '', second = ''] = fields;
   if (KIND_WITHOUT_TEXT.test(kind)) return '';
-  if (kind.endsWith('entity') || kind === 'product') return stringsIn(first)[1] ?? '';
+  if (kind.endsWith('entity') || kind === 'product') {
+    return isJson(first) ? (stringsIn(first)[1] ?? '') : formatField(first);
+  }
   if (kind === 'url' && isWebAddress(second)) return link({ title: first, url: second });
-  return fields.map(formatField).filter(Boolean).join(' ');
+  return fields
+    .map(formatField)
+    .filter(Boolean)
+    .join(isJson(first) ? '\n' : ' ');
 }
 
-/** Replaces the private-use markers of citations and widgets with the words that they showed. */
+/** Replaces the markers that can't be mistaken for glyphs around a word. */
+function replaceUnambiguousMarkers(text: string): string {
+  return text.replace(MARKER, (source, kind: string, fieldSource: string) => {
+    const fields = splitFields(fieldSource);
+    const isUnambiguous =
+      kind === 'url' ||
+      kind.endsWith('cite') ||
+      fields.some(field => isJson(field) || isReferenceId(field));
+    return isUnambiguous ? formatMarker(kind, fields) || GAP : source;
+  });
+}
+
+function removeDelimiters(text: string, pattern: RegExp): string {
+  if (!PRIVATE_USE_CHARACTER.test(text)) return text;
+  return replaceOutsideCode(text, pattern, match => (match === FIELD_SEPARATOR ? ' ' : GAP));
+}
+
+/** Removes each `GAP`, and the space before one that ends a phrase. */
+function closeGaps(text: string): string {
+  return text.replace(GAPS, (gaps, index: number) => {
+    const endsPhrase = /^[\s.,;:!?)]?$/.test(text.charAt(index + gaps.length));
+    return gaps.startsWith(' ') && !endsPhrase ? ' ' : '';
+  });
+}
+
+/** Replaces the markers in text that may quote an answer, such as a prompt or a tool's output. */
 export function resolveMarkers(text: string): string {
-  if (!ANY_SIGN.test(text)) return text;
-  return text
-    .replace(
-      MARKER,
-      (_, kind: string, fields?: string) =>
-        formatMarker(kind, fields?.split(SEPARATOR).slice(1) ?? []) || GAP
-    )
-    .replace(SIGNS, (signs, at: number, whole: string) => {
-      const endsPhrase = /^[\s.,;:!?)]?$/.test(whole.charAt(at + signs.length));
-      return signs.startsWith(' ') && !endsPhrase ? ' ' : '';
-    });
+  if (!text.includes('\ue200')) return text;
+  const resolved = replaceUnambiguousMarkers(text);
+  return resolved === text ? text : closeGaps(removeDelimiters(resolved, CITATION_DELIMITER));
 }
 
-/** The citations and picture requests of 2023 and 2024. `resolveMarkers` closes the gaps. */
+/** Replaces an answer's citation and widget markers with the words that they showed. */
+export function resolveAnswerMarkers(text: string): string {
+  if (!PRIVATE_USE_CHARACTER.test(text)) return text;
+  const partlyResolved = replaceUnambiguousMarkers(text);
+  if (!PRIVATE_USE_CHARACTER.test(partlyResolved)) return closeGaps(partlyResolved);
+
+  const resolved = replaceOutsideCode(
+    partlyResolved,
+    MARKER_IN_PROSE,
+    (_, [kind = '', fieldSource = '']) => formatMarker(kind, splitFields(fieldSource)) || GAP
+  );
+  const delimiter = CITATION_EVIDENCE.test(text) ? CITATION_DELIMITER : TRAILING_DELIMITER;
+  return closeGaps(removeDelimiters(resolved, delimiter));
+}
+
+/** Removes the citations and picture requests of 2023 and 2024. */
 export function removeOldMarkers(text: string): string {
-  const rest = text.includes('oaicite:') ? text.replace(UNRESOLVED_CITATION, GAP) : text;
-  return rest.includes('【') ? replaceOutsideCode(rest, BRACKETED, () => GAP) : rest;
+  let result = text.includes('oaicite:') ? text.replace(UNRESOLVED_CITATION, GAP) : text;
+  if (result.includes('【')) result = replaceOutsideCode(result, BRACKETED, () => GAP);
+  return result === text ? text : closeGaps(result);
 }

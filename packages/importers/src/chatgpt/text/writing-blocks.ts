@@ -1,6 +1,8 @@
 import { codeOr, inlineText, replaceOutsideCode } from '../../core';
 
-const FENCE = codeOr(/^[ \t]*:::(?:(writing|contextList)\b(\{.*\})?[ \t]*|[ \t]*$)(?:\r?\n)?/);
+const FENCE = codeOr(
+  /^[ \t]*:::(?:(writing|contextList)\b(\{[^"}\n]*(?:"(?:[^"\\\n]|\\.)*"[^"}\n]*)*\}|\{.*\})?[ \t]*|[ \t]*$)(?:\r?\n)?/
+);
 const HEADING = /\b(?:subject|title)="([^"\\]*(?:\\.[^"\\]*)*)"/;
 
 /** Drops the `:::` lines around drafted documents and emails, and keeps an email's subject. */
