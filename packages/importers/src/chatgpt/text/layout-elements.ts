@@ -2,8 +2,10 @@ import { decodeHTMLAttribute } from 'entities/decode';
 import {
   asFields,
   asFieldsList,
+  asList,
   asText,
   fenced,
+  firstText,
   formatQuote,
   IMAGE_PLACEHOLDER,
   link,
@@ -14,18 +16,8 @@ import {
 } from '../../core';
 import type { Tag } from './layout-tokens';
 import { getComponentName } from './layout-vocabulary';
-import { readableList } from './widget-data';
+import { parseStringLiteral, readableList } from './widget-data';
 import { formatChart, formatMath, formatTableCell } from './widgets';
-
-const INLINE_COMPONENTS = new Set(
-  'bold cite entity filecite highlight icon italic link math memorycite'.split(' ')
-);
-
-/** An inline element continues its sentence. Any other that starts a line is a paragraph. */
-export function isInlineElement(tag: Tag): boolean {
-  if (tag.attributes.has('block')) return false;
-  return tag.attributes.has('inline') || INLINE_COMPONENTS.has(getComponentName(tag));
-}
 
 const isTableRow = (block: string): boolean => block.startsWith('|');
 
@@ -46,36 +38,84 @@ function unescapeFormula(tex: string): string {
   return !hasSingleBackslash && /\\[a-z]{2}/i.test(tex) ? tex.replaceAll('\\\\', '\\') : tex;
 }
 
-function formatOptions(optionsJson: string | undefined): string {
-  if (optionsJson === undefined) return '';
-  return asFieldsList(parseJson(optionsJson))
-    .map(option => `- ${oneLine(asText(option.label))}`)
+function formatOptions(options: unknown): string {
+  return asList(options)
+    .map(option => `- ${oneLine(firstText(asFields(option).label, option))}`)
     .join('\n');
+}
+
+function formatQuestions(questions: unknown): string {
+  return paragraphs(
+    asFieldsList(questions).flatMap(({ question, options }) => [
+      asText(question),
+      formatOptions(options),
+    ])
+  );
+}
+
+/** Formats `expression` with `formatJson`, or lists its strings if it has another shape. */
+function formatData(expression: string | undefined, formatJson: (data: unknown) => string): string {
+  if (expression === undefined) return '';
+  return formatJson(parseJson(expression)) || readableList(expression);
+}
+
+/** Text with special characters is written as an expression: `<text>{"a < b"}</text>`. */
+function unwrapStringExpression(text: string): string {
+  const isExpression = text.startsWith('{') && text.endsWith('}');
+  return (isExpression ? parseStringLiteral(text.slice(1, -1)) : undefined) ?? text;
 }
 
 /** An element as Markdown. `blocks` are the paragraphs inside it. */
 export function formatElement(tag: Tag, blocks: string[]): string {
   const getAttribute = (key: string): string => decodeHTMLAttribute(tag.attributes.get(key) ?? '');
-  const children = paragraphs(blocks);
+  const body = paragraphs(blocks);
+  const children = tag.name.endsWith('Block') ? body : unwrapStringExpression(body);
   const text = children || getAttribute('label') || getAttribute('value');
   switch (getComponentName(tag)) {
     case 'link':
       return link({ url: getAttribute('url'), title: text || getAttribute('title') });
+    case 'linkcard':
+      return paragraphs([
+        link({ url: getAttribute('url'), title: getAttribute('title') }),
+        getAttribute('snippet'),
+        children,
+      ]);
     case 'asyncimage':
     case 'asyncimagegroup':
-      return IMAGE_PLACEHOLDER;
+      return paragraphs([IMAGE_PLACEHOLDER, children]);
     case 'svg':
       return paragraphs([IMAGE_PLACEHOLDER, children.replaceAll('\n\n', ' · ')]);
     case 'writingblock':
       return titled(getAttribute('subject') || getAttribute('title'), children);
     case 'codeblock':
-      return text.startsWith('```') ? text : fenced(text, getAttribute('language'));
+      if (text.startsWith('```')) return text;
+      return fenced(text || getAttribute('content'), getAttribute('language')) || tag.source;
+    case 'appblock':
+      return titled(getAttribute('title'), fenced(children, 'html'));
+    case 'code':
+      return text === '' || text.includes('`') ? text : `\`${text}\``;
+    case 'br':
+      return ' ';
     case 'math':
       return formatMath(unescapeFormula(text), tag.attributes.has('block'));
-    case 'chart': {
-      const content = tag.expressions.get('content') ?? '';
-      return formatChart(asFields(parseJson(content))) || readableList(content);
-    }
+    case 'chart':
+      return (
+        formatData(tag.expressions.get('content'), data => formatChart(asFields(data))) ||
+        tag.source
+      );
+    case 'stockchart':
+      return getAttribute('ticker');
+    case 'mapwidgetv2':
+      return paragraphs([getAttribute('title'), readableList(tag.expressions.get('points') ?? '')]);
+    case 'askuserdetails':
+      return paragraphs([
+        getAttribute('invitation'),
+        formatData(tag.expressions.get('questions'), formatQuestions),
+      ]);
+    case 'text':
+      return tag.attributes.has('preserveWhitespace') && text.includes('\n') ? fenced(text) : text;
+    case 'entity':
+      return text;
     case 'title':
     case 'bold':
     case 'highlight':
@@ -93,7 +133,10 @@ export function formatElement(tag: Tag, blocks: string[]): string {
       return /[^\s|*]/.test(children) ? `${oneLine(children)} |` : '';
     case 'table':
       return formatTable(blocks);
-    default:
-      return formatOptions(tag.expressions.get('options')) || text;
+    default: {
+      const captions = ['title', 'label', 'description'].map(getAttribute);
+      const options = formatData(tag.expressions.get('options'), formatOptions);
+      return paragraphs([...captions, options, children]) || text;
+    }
   }
 }

@@ -1,10 +1,11 @@
 import { codeOr } from '../../core';
+import { parseStringLiteral } from './widget-data';
 
 export interface Tag {
   type: 'open' | 'close' | 'empty';
   source: string;
   name: string;
-  /** An attribute that is given as an expression, or without a value, is the empty string. */
+  /** Empty for an attribute without a value, or with an expression that isn't a string literal. */
   attributes: Map<string, string>;
   /** The source between the braces of each attribute that is given as an expression. */
   expressions: Map<string, string>;
@@ -18,8 +19,10 @@ interface ScanResult {
   end: number;
 }
 
-const MARKUP_START = codeOr(/<(\/?)([A-Za-z][\w.-]*)|\{([#@/:](?:each|if|else|body|const)\b)?/);
-const ATTRIBUTE = /\s+([\w:-]+)(?:=(?:"([^"]*)"|'([^']*)'|(\{)|[\w.%#-]+))?/y;
+const MARKUP_START = codeOr(
+  /<(\/?)([A-Za-z][\w.-]*|(?=>))|\{([#@/:](?:each|if|else|body|const)\b)?/
+);
+const ATTRIBUTE = /\s+([\w:-]+)(?:=(?:"([^"]*)"|'([^']*)'|(\{)|([\w.%#-]+)))?/y;
 const TAG_END = /\s*(\/?)>/y;
 const OPENING_FENCE = /(`{3,})[\w+#.-]*\r?\n/y;
 const BRACE_OR_STRING = /[{}]|"[^"\\\n]*(?:\\.[^"\\\n]*)*"?/g;
@@ -54,12 +57,14 @@ function scanTag(text: string, start: number, name: string, isClosing: boolean):
   const expressions = new Map<string, string>();
   let index = start + name.length + (isClosing ? 2 : 1);
   for (let match; (match = matchFrom(ATTRIBUTE, text, index));) {
-    const [source, key = '', doubleQuoted, singleQuoted, brace] = match;
-    attributes.set(key, doubleQuoted ?? singleQuoted ?? '');
+    const [source, key = '', doubleQuoted, singleQuoted, brace, unquoted] = match;
+    attributes.set(key, doubleQuoted ?? singleQuoted ?? unquoted ?? '');
     index += source.length;
     if (brace) {
       const expressionEnd = findExpressionEnd(text, index - 1) ?? text.length;
-      expressions.set(key, text.slice(index, expressionEnd - 1));
+      const expression = text.slice(index, expressionEnd - 1);
+      expressions.set(key, expression);
+      attributes.set(key, parseStringLiteral(expression) ?? '');
       index = expressionEnd;
     }
   }
@@ -72,11 +77,11 @@ function scanTag(text: string, start: number, name: string, isClosing: boolean):
 
 /**
  * The index after the code that directly follows an opening tag, or `start` if there is none. Such
- * code is a CodeBlock's content, or has its opening fence on the tag's own line.
+ * code is a CodeBlock's or AppBlock's content, or has its opening fence on the tag's own line.
  */
 function skipLeadingCode(text: string, start: number, tagName: string): number {
-  if (tagName === 'CodeBlock') {
-    const closingTagIndex = text.indexOf('</CodeBlock>', start);
+  if (tagName === 'CodeBlock' || tagName === 'AppBlock') {
+    const closingTagIndex = text.indexOf(`</${tagName}>`, start);
     return closingTagIndex === -1 ? text.length : closingTagIndex;
   }
   const fence = matchFrom(OPENING_FENCE, text, start)?.[1];
@@ -94,9 +99,10 @@ export function tokenizeLayout(text: string): Token[] {
   for (let index = 0, match; (match = matchFrom(MARKUP_START, text, index));) {
     const [start, code, , slash, name, keyword] = match;
     index = match.index + start.length;
-    if (code || !(name || keyword || loopDepth > 0)) continue;
+    const startsTag = name !== undefined;
+    if (code || !(startsTag || keyword || loopDepth > 0)) continue;
 
-    const { token, end } = name
+    const { token, end } = startsTag
       ? scanTag(text, match.index, name, slash === '/')
       : scanTemplate(text, match.index);
     index = token?.type === 'open' ? skipLeadingCode(text, end, token.name) : end;

@@ -1,24 +1,24 @@
 import { paragraphs } from '../../core';
-import { formatElement, isInlineElement } from './layout-elements';
-import { isTag, tokenizeLayout, type Tag, type Token } from './layout-tokens';
-import {
-  hasLayoutSignature,
-  isComponentTag,
-  isSignatureTag,
-  mayHaveSignature,
-} from './layout-vocabulary';
+import { findMarkupElements } from './layout-detection';
+import { formatElement } from './layout-elements';
+import { tokenizeLayout, type Tag, type Token } from './layout-tokens';
+import { parseLayout, type LayoutElement, type LayoutNode } from './layout-tree';
+import { isInlineTag, mayHaveSignature } from './layout-vocabulary';
 import { readableList } from './widget-data';
 
-const MAX_DEPTH = 40;
+interface Layout {
+  markupElements: Set<LayoutElement>;
+  /** The properties of loop data that the answer shows, as `price` in `{item.price}`. */
+  visibleKeys: Set<string>;
+}
 
-/** Collects the Markdown of one open element, or of the whole answer if `tag` is undefined. */
+/** Collects the Markdown of one element, or of the whole answer. */
 class Frame {
   private readonly blocks: string[] = [];
   private paragraph: string[] = [];
-  private isAtLineStart = true;
+  isAtLineStart = true;
 
   constructor(
-    readonly tag: Tag | undefined,
     /** The children's indentation, which is removed because Markdown would read it as code. */
     readonly indent: number
   ) {}
@@ -30,7 +30,7 @@ class Frame {
   addElement(tag: Tag, blocks: string[]): void {
     const text = formatElement(tag, blocks);
     if (tag.name.endsWith('Cite') && text === '') this.removeTrailingSpace();
-    else if (isInlineElement(tag)) this.addInline(text);
+    else if (isInlineTag(tag)) this.addInline(text);
     else if (this.isAtLineStart || text.includes('\n')) this.addBlock(text);
     else this.addInline(text);
   }
@@ -57,75 +57,56 @@ class Frame {
   }
 }
 
-/** Excludes words in angle brackets, as in "put <text> here" or `List<String>`. */
-function findElementTags(tokens: Token[]): Tag[] {
-  const tags = tokens.filter(isTag);
-  const closedNames = new Set(tags.filter(tag => tag.type === 'close').map(tag => tag.name));
-  return tags.filter(
-    tag =>
-      tag.type !== 'open' ||
-      closedNames.has(tag.name) ||
-      // A stopped answer leaves its components unclosed.
-      (tag.source.includes('=') && isComponentTag(tag))
-  );
+function getChildIndent({ tag, children: [firstChild] }: LayoutElement, parent: Frame): number {
+  if (tag.name.endsWith('Block') || firstChild?.type !== 'text') return parent.indent;
+  return /^[\r\n]+( *)/.exec(firstChild.source)?.[1]?.length ?? parent.indent;
 }
 
-/** Whether `tag` is markup. A WritingBlock holds a document, whose own tags are text. */
-function isMarkup(tag: Tag, parentTag: Tag | undefined): boolean {
-  if (!parentTag) return isComponentTag(tag);
-  return parentTag.name !== 'WritingBlock' || isSignatureTag(tag);
+function findVisibleKeys(tokens: Token[]): Set<string> {
+  const templates = tokens.filter(token => token.type === 'template');
+  return new Set(templates.flatMap(({ source }) => /^\{\w+\.(\w+)/.exec(source)?.[1] ?? []));
 }
 
-function getChildIndent(tag: Tag, followingText: string, parent: Frame): number {
-  if (tag.name.endsWith('Block')) return parent.indent;
-  return /^[\r\n]+( *)/.exec(followingText)?.[1]?.length ?? parent.indent;
-}
-
-/** Templates aren't evaluated: the strings in a loop's data or in a constant are listed. */
-function formatTemplate(source: string): string {
+/** Templates aren't evaluated: the values in a loop's data or in a constant are listed. */
+function renderTemplate(source: string, frame: Frame, { visibleKeys }: Layout): void {
   const declaresData = /^\{(#each|@)/.test(source) && !source.includes('useState(');
-  return declaresData ? readableList(source) : '';
+  const list = declaresData ? readableList(source, visibleKeys) : '';
+  if (list) frame.addBlock(list);
 }
 
-function renderLayout(tokens: Token[], elementTags: Set<Token>): string {
-  const parents: Frame[] = [];
-  let frame = new Frame(undefined, 0);
+function renderElement(element: LayoutElement, frame: Frame, layout: Layout): void {
+  const { tag, children, closingSource } = element;
+  const isMarkup = layout.markupElements.has(element);
+  const childFrame = isMarkup ? new Frame(getChildIndent(element, frame)) : frame;
+  const hasTemplates = isMarkup && tag.name !== 'WritingBlock';
 
-  const closeFrames = (remainingDepth: number): void => {
-    for (const parent of parents.splice(remainingDepth).reverse()) {
-      if (frame.tag) parent.addElement(frame.tag, frame.getBlocks());
-      frame = parent;
-    }
-  };
-
-  tokens.forEach((token, index) => {
-    if (token.type === 'template') {
-      const list = formatTemplate(token.source);
-      if (list) frame.addBlock(list);
-    } else if (token.type === 'close') {
-      const depth = [...parents, frame].findLastIndex(open => open.tag?.name === token.name);
-      if (depth > 0) closeFrames(depth - 1);
-      else if (!isMarkup(token, frame.tag)) frame.addText(token.source);
-    } else if (!isTag(token) || !elementTags.has(token) || !isMarkup(token, frame.tag)) {
-      frame.addText(token.source);
-    } else if (token.type === 'empty') {
-      frame.addElement(token, []);
-    } else if (parents.length < MAX_DEPTH) {
-      parents.push(frame);
-      frame = new Frame(token, getChildIndent(token, tokens[index + 1]?.source ?? '', frame));
-    }
-  });
-  closeFrames(0);
-  return paragraphs(frame.getBlocks());
+  if (!isMarkup) frame.addText(tag.source);
+  for (const child of children) {
+    if (child.type === 'element') renderElement(child, childFrame, layout);
+    else if (child.type === 'text' || !hasTemplates) childFrame.addText(child.source);
+    else renderTemplate(child.source, childFrame, layout);
+  }
+  if (isMarkup) frame.addElement(tag, childFrame.getBlocks());
+  else frame.addText(closingSource);
 }
 
 /**
- * Converts the JSX-like components of answers from 2026 on to Markdown. An answer without a tag
- * that identifies that markup is returned unchanged, whatever other tags it has.
+ * Converts the JSX-like components of answers from 2026 on to Markdown. Other tags stay as they
+ * were written.
  */
 export function flattenLayout(text: string): string {
   if (!mayHaveSignature(text)) return text;
   const tokens = tokenizeLayout(text);
-  const elementTags = findElementTags(tokens);
-  return hasLayoutSignature(elementTags) ? renderLayout(tokens, new Set(elementTags)) : text;
+  const nodes = parseLayout(tokens);
+  const markupElements = findMarkupElements(nodes);
+  if (markupElements.size === 0) return text;
+
+  const layout: Layout = { markupElements, visibleKeys: findVisibleKeys(tokens) };
+  const frame = new Frame(0);
+  for (const node of nodes) {
+    if (node.type === 'element') renderElement(node, frame, layout);
+    else if (node.type === 'text' || !frame.isAtLineStart) frame.addText(node.source);
+    else renderTemplate(node.source, frame, layout);
+  }
+  return paragraphs(frame.getBlocks());
 }
