@@ -1,15 +1,18 @@
 import { asFields, asFieldsList, asText, fenced, paragraphs, parseJson, titled } from '../core';
+import { cleanMarkers } from './text';
 
 /** An update doesn't say what kind of document it belongs to. Prose has no such lines. */
 const LOOKS_LIKE_CODE = /[;{}]$|^(?: {2}|\t)[ \t]*[^\s*+\d>-]/m;
 
 function documentText(content: string, type: string): string {
-  return type.startsWith('code') ? fenced(content, type.slice('code/'.length)) : content;
+  return type.startsWith('code')
+    ? fenced(content, type.slice('code/'.length))
+    : cleanMarkers(content);
 }
 
 function updateText(replacement: string): string {
   const isCode = !replacement.includes('```') && LOOKS_LIKE_CODE.test(replacement);
-  return isCode ? fenced(replacement) : replacement;
+  return isCode ? fenced(replacement) : cleanMarkers(replacement);
 }
 
 /** What a call to the canvas wrote. Its JSON stays unfinished when the answer was stopped. */

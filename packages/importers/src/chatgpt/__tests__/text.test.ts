@@ -26,6 +26,8 @@ describe('markers', () => {
     ['So \ue200cite\ue202turn0search4 and so on.\ue201', 'So and so on.'],
     ['| \ue200entity\ue202["software","GPT-2"] small |', '| GPT-2 small |'],
     [`So. ${cite}\ue201\n\nNext`, 'So.\n\nNext'],
+    [`So. ${marker('cite', 'turn0search?')}`, 'So.'],
+    ['So. ([turn1search3]\ue202turn1search4\ue201)', 'So.'],
     ['1. Raku\ue206\n2. Ash\ue206', '1. Raku\n2. Ash'],
     [`\ue203So. ${cite}\ue206`, 'So.'],
     [`\`\`\`c\nrun(); // ${cite}\n\`\`\``, '```c\nrun(); //\n```'],

@@ -2,7 +2,7 @@ import { paragraphs } from '../../core';
 import { findMarkupElements } from './layout-detection';
 import { formatElement } from './layout-elements';
 import { tokenizeLayout, type Tag, type Token } from './layout-tokens';
-import { parseLayout, type LayoutElement, type LayoutNode } from './layout-tree';
+import { parseLayout, type LayoutElement } from './layout-tree';
 import { isInlineTag, mayHaveSignature } from './layout-vocabulary';
 import { readableList } from './widget-data';
 

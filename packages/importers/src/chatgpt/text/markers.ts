@@ -7,7 +7,7 @@ const PRIVATE_USE_CHARACTER = /[\ue200-\ue206]/;
 const FIELD_SEPARATOR = '\ue202';
 
 const FIELD_FORMS = [
-  /(?:\ue202(?:turn\d\w+|L\d+-L\d+))+(?![,:#-]?\w|\ue202)/, // references, closed or not
+  /(?:\ue202(?:turn\d\w+|L\d+-L\d+))+(?![,:#-]?\w|\ue202|[!-~]{1,8}\ue201)/, // references, closed or not
   /\ue202[[{][^\ue200\ue201]*(?=\ue201)/, // JSON, which can span lines
   /(?:\ue202[^\ue200\ue201\n]*)?(?=\ue201)/, // plain fields, or none
   /\ue202[\w\ue202]*(?![\s\S])/, // plain fields at the end of a stopped answer
@@ -23,7 +23,7 @@ const MARKER_IN_PROSE = codeOr(MARKER);
 const CITATION_EVIDENCE = /\ue203\S[^\ue203\ue204]*\ue204|turn\d+[a-z]+\d/;
 /** The ends of a cited passage, and the remains of a marker that lacks its start. */
 const CITATION_DELIMITER = codeOr(
-  /\ue203(?=\S)|(?<=\S)[\ue201\ue204\ue206]|\ue201$|\ue202(?=turn\d)/
+  /\ue203(?=\S)|(?<=\S)[\ue201\ue204\ue206]|\ue201$|\ue202turn\d\w+|\(\[turn\w+\][\w\ue202]*\ue201\)?/
 );
 /** The delimiters that also occur in answers without a citation. */
 const TRAILING_DELIMITER = codeOr(/(?<=[^\s\ue000-\uf8ff])\ue206(?= *$)|\ue201(?![\s\S])/);
@@ -75,7 +75,7 @@ function replaceUnambiguousMarkers(text: string): string {
 
 function removeDelimiters(text: string, pattern: RegExp): string {
   if (!PRIVATE_USE_CHARACTER.test(text)) return text;
-  return replaceOutsideCode(text, pattern, match => (match === FIELD_SEPARATOR ? ' ' : GAP));
+  return replaceOutsideCode(text, pattern, () => GAP);
 }
 
 /** Removes each `GAP`, and the space before one that ends a phrase. */

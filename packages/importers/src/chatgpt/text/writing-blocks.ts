@@ -1,7 +1,7 @@
 import { codeOr, inlineText, replaceOutsideCode } from '../../core';
 
 const FENCE = codeOr(
-  /^[ \t]*:::(?:(writing|contextList)\b(\{[^"}\n]*(?:"(?:[^"\\\n]|\\.)*"[^"}\n]*)*\}|\{.*\})?[ \t]*|[ \t]*$)(?:\r?\n)?/
+  /^[ \t]*:::(?:(writing|contextList)\b(\{[^"}\n]*(?:"[^"\\\n]*(?:\\.[^"\\\n]*)*"[^"}\n]*)*\}|\{.*\})?[ \t]*|[ \t]*$)(?:\r?\n)?/
 );
 const HEADING = /\b(?:subject|title)="([^"\\]*(?:\\.[^"\\]*)*)"/;
 
