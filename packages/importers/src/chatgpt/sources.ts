@@ -1,4 +1,4 @@
-import { asFields, asFieldsList, asText, type Fields, type SourceLink } from '../core';
+import { asFields, asFieldsList, asText, isFields, type Fields, type SourceLink } from '../core';
 
 const MARKDOWN_LINK = /^\(?\[([^\]]*)\]\((https?:\S+?)\)\)?\s*$/;
 
@@ -12,7 +12,11 @@ function toLink({ url, title }: Fields): SourceLink {
 function extractLinks(reference: Fields): SourceLink[] {
   if (asText(reference.type).startsWith('image')) return [];
   const links = [reference]
-    .concat(asFieldsList(reference.items), asFieldsList(reference.sources))
+    .concat(
+      asFieldsList(reference.items),
+      asFieldsList(reference.sources),
+      asFieldsList(reference.fallback_items)
+    )
     .flatMap(page => [page].concat(asFieldsList(page.supporting_websites)))
     .map(toLink)
     .filter(({ url }) => url);
@@ -22,9 +26,25 @@ function extractLinks(reference: Fields): SourceLink[] {
   return url ? [toLink({ url, title })] : [];
 }
 
+/** The pages of `<Cite>` tags are in the components' results, not in `content_references`. */
+function extractComponentLinks(metadata: Fields): SourceLink[] {
+  if (!isFields(metadata.model_dil_v2)) return [];
+  const { opGenui } = asFields(metadata.model_dil_v2.appData);
+  const resultsById = asFields(asFields(opGenui).componentResults);
+  const idsInTextOrder = asFieldsList(metadata.genui_components).map(component =>
+    asText(component.component_resolution_id)
+  );
+  // Sorted, so that the file's key order doesn't affect the result.
+  const ids = new Set(idsInTextOrder.concat(Object.keys(resultsById).sort()));
+  return Array.from(ids)
+    .flatMap(id => asFieldsList(asFields(asFields(resultsById[id]).state).items))
+    .map(toLink);
+}
+
 /** The pages that an answer cites. Their offsets go unused, because slim exports have none. */
 export function findCitedSources(metadata: Fields): SourceLink[] {
-  return asFieldsList(metadata.content_references)
-    .flatMap(extractLinks)
-    .concat(asFieldsList(metadata.citations).map(citation => toLink(asFields(citation.metadata))));
+  return extractComponentLinks(metadata).concat(
+    asFieldsList(metadata.content_references).flatMap(extractLinks),
+    asFieldsList(metadata.citations).map(citation => toLink(asFields(citation.metadata)))
+  );
 }
