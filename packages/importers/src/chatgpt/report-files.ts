@@ -8,6 +8,7 @@ import {
   readObject,
   splitJson,
   tidyMessages,
+  toMillis,
   unlessDamaged,
 } from '../core';
 import type { ExportFile } from '../export-file';
@@ -67,6 +68,17 @@ function insertReport(messages: MessageInput[], report: MessageInput): void {
   messages.splice(next > 0 ? next : messages.length, 0, report);
 }
 
+/** Inserts the oldest first, because a zip's entries are in no particular order. */
+async function insertReports(messages: MessageInput[], files: Set<ExportFile>): Promise<void> {
+  const reports: MessageInput[] = [];
+  for (const file of files) {
+    const report = await readReportFile(file);
+    if (report) reports.push(report);
+  }
+  reports.sort((a, b) => (toMillis(a.createdAt) ?? 0) - (toMillis(b.createdAt) ?? 0));
+  for (const report of reports) insertReport(messages, report);
+}
+
 /** Reads each report again when its chat comes by, since together they can outgrow memory. */
 export async function* withReports(
   outcomes: AsyncIterable<ReadOutcome>,
@@ -74,10 +86,8 @@ export async function* withReports(
 ): AsyncGenerator<ReadOutcome> {
   for await (const outcome of outcomes) {
     if (outcome.type === 'conversation') {
-      for (const file of byChat.get(outcome.conversation.externalId) ?? []) {
-        const report = await readReportFile(file);
-        if (report) insertReport(outcome.conversation.messages, report);
-      }
+      const files = byChat.get(outcome.conversation.externalId);
+      if (files) await insertReports(outcome.conversation.messages, files);
     }
     yield outcome;
   }
