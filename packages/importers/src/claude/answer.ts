@@ -11,13 +11,14 @@ import {
 } from '../core';
 import { convertInlineArtifacts } from './artifacts';
 import { shownText, thinkingText } from './blocks';
+import { joinTexts, type TextPart } from './join-texts';
 import { formatToolCall, formatWidget } from './tool-calls';
 import { toolResultText } from './tool-results';
 
 /** Neighbouring blocks that make one message. */
 interface Run {
   sort: 'text' | 'reasoning' | 'tool';
-  texts: string[];
+  parts: TextPart[];
   citations: Fields[];
 }
 
@@ -34,35 +35,22 @@ function readBlock(block: Fields): [Run['sort'], string] {
 
 function toRuns(blocks: Fields[]): Run[] {
   const runs: Run[] = [];
+  let isPreviousCited = false;
   for (const block of blocks) {
     const [sort, text] = readBlock(block);
+    const citations = asFieldsList(block.citations);
+    const isCited = citations.length > 0;
     let run = runs.at(-1);
-    if (!text || (run?.sort !== sort && !hasText(text))) continue;
+    if ((!text && !isCited) || (run?.sort !== sort && !hasText(text))) continue;
     if (run?.sort !== sort || (sort === 'tool' && block.type === 'tool_use')) {
-      run = { sort, texts: [], citations: [] };
+      run = { sort, parts: [], citations: [] };
       runs.push(run);
     }
-    run.texts.push(text);
-    for (const citation of asFieldsList(block.citations)) run.citations.push(citation);
+    if (text) run.parts.push({ text, isAtCitationBoundary: isCited || isPreviousCited });
+    for (const citation of citations) run.citations.push(citation);
+    isPreviousCited = isCited;
   }
   return runs;
-}
-
-/**
- * A citation can split a sentence into several blocks, which are joined directly. Other blocks are
- * separated by one blank line.
- */
-function joinTexts(texts: string[]): string {
-  return texts
-    .map((text, index) => {
-      const previous = texts[index - 1];
-      if (previous === undefined) return text;
-      if (previous.endsWith('\n\n')) return text.replace(/^\n\n/, '');
-      const continuesSentence =
-        /[\s(“，、（「]/.test(previous.slice(-1)) || /^[\s.,;:!?)”。，、]/.test(text);
-      return continuesSentence ? text : `\n\n${text}`;
-    })
-    .join('');
 }
 
 /** A citation may have only an address. The search result that it came from has the title. */
@@ -80,10 +68,14 @@ function toLink(citation: Fields, titles: Map<unknown, unknown> | undefined): So
 export function readAnswer(blocks: Fields[]): MessageInput[] {
   const runs = toRuns(blocks);
   const titles = runs.some(run => run.citations.length > 0) ? pageTitles(blocks) : undefined;
-  return runs.map(({ sort, texts, citations }) => {
-    if (sort === 'tool') return { role: 'tool', content: paragraphs(texts) };
-    if (sort === 'reasoning') return { role: 'assistant', kind: sort, content: paragraphs(texts) };
-    const answer = convertInlineArtifacts(joinTexts(texts).replace(UNSUPPORTED_NOTICE, ''));
+  return runs.map(({ sort, parts, citations }) => {
+    if (sort !== 'text') {
+      const content = paragraphs(parts.map(part => part.text));
+      return sort === 'tool'
+        ? { role: 'tool', content }
+        : { role: 'assistant', kind: sort, content };
+    }
+    const answer = convertInlineArtifacts(joinTexts(parts).replace(UNSUPPORTED_NOTICE, ''));
     const sources = sourceList(citations.map(citation => toLink(citation, titles)));
     return { role: 'assistant', content: paragraphs([answer, sources]) };
   });

@@ -8,9 +8,9 @@ const LANGUAGE_OF_TYPE = new Map([
   ['text/markdown', 'markdown'],
 ]);
 
-/** An answer that was stopped leaves its tag open. */
+/** A stopped answer leaves its tag open. A tag that follows a word is only mentioned. */
 const INLINE_TAG = codeOr(
-  /<(antThinking|antArtifact)((?:\s+[\w-]+="[^"\n]*"){0,20})\s*>([\s\S]*?)(?:<\/\3>|(?![\s\S]))/
+  /<(?<![A-Za-z] <)(antThinking|antArtifact)((?:\s+[\w-]+="[^"\n]*"){0,20})\s*>([\s\S]*?)(?:<\/\3>|(?![\s\S]))/
 );
 
 /** A document reads best as the Markdown that it is. Anything else is code. */

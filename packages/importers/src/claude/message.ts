@@ -19,18 +19,24 @@ export function isFromUser(message: Fields): boolean {
   return message.sender === 'human' || message.sender === 'user';
 }
 
+function hasContent({ type, text }: Fields): boolean {
+  return type === 'text' ? hasText(text) : type !== 'token_budget';
+}
+
 /** Beside blocks, `text` is a poor copy of them, with the thinking mixed in. */
 function blocksOf(message: Fields): Fields[] {
   const blocks = asFieldsList(message.content);
-  return blocks.length > 0
+  return blocks.some(hasContent)
     ? blocks
     : [{ type: 'text', text: firstText(message.text, message.content) }];
 }
 
 function readPrompt(message: Fields): MessageInput[] {
   const attachments = asFieldsList(message.attachments);
-  const files = attachments.concat(asFieldsList(message.files));
-  const typed = paragraphs(blocksOf(message).map(shownText));
+  const blocks = blocksOf(message);
+  const documents = blocks.filter(block => block.type === 'document');
+  const files = attachments.concat(asFieldsList(message.files), documents);
+  const typed = paragraphs(blocks.map(shownText));
   if (files.length === 0) return [{ role: 'user', content: typed }];
 
   const texts = attachments
@@ -39,7 +45,8 @@ function readPrompt(message: Fields): MessageInput[] {
       const content = attachmentText(firstText(file_name, PASTED_TEXT), asText(extracted_content));
       return { role: 'user', kind: 'attachment', content };
     });
-  const prompt = paragraphs([typed, attachmentNames(files.map(file => asText(file.file_name)))]);
+  const fileNames = files.map(file => firstText(file.file_name, file.title));
+  const prompt = paragraphs([typed, attachmentNames(fileNames)]);
   const unnamed = texts.length > 0 ? `[${PASTED_TEXT}]` : FILE_PLACEHOLDER;
   return [{ role: 'user', content: prompt || unnamed }, ...texts];
 }

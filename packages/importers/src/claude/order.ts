@@ -1,6 +1,8 @@
 import { asId, currentBranch, toMillis, type Fields } from '../core';
 import { isFromUser } from './message';
 
+const ROOT_PARENT_ID = '00000000-0000-4000-8000-000000000000';
+
 interface Node {
   message: Fields;
   id: string;
@@ -49,15 +51,35 @@ function findUnlinkedPredecessors(
   return unlinked.slice(0, unlinked.indexOf(root));
 }
 
+/** Links the children of a message that the export lacks to the message before the first of them. */
+function relinkOrphans(nodes: Node[], nodesById: Map<string, Node>): void {
+  const isOrphan = ({ parent }: Node): boolean =>
+    parent !== '' && parent !== ROOT_PARENT_ID && !nodesById.has(parent);
+  if (!nodes.some(isOrphan)) return;
+
+  const substitutesByMissingId = new Map<string, string>();
+  let previousId = ROOT_PARENT_ID;
+  for (const node of sortByTime(nodes)) {
+    if (isOrphan(node)) {
+      const substituteId = substitutesByMissingId.get(node.parent) ?? previousId;
+      substitutesByMissingId.set(node.parent, substituteId);
+      node.parent = substituteId;
+    }
+    previousId = node.id;
+  }
+}
+
 /** The messages that were on screen, in order, without edited prompts and retried answers. */
 export function selectVisibleMessages(messages: Fields[], leafId: string): Fields[] {
   const nodes = toNodes(messages);
   const parents = new Set(nodes.map(node => node.parent));
   if (!nodes.some(node => parents.has(node.id))) return sortByTime(nodes).map(node => node.message);
 
+  const nodesById = new Map(nodes.map(node => [node.id, node]));
+  relinkOrphans(nodes, nodesById);
   const branch = currentBranch(
     {
-      nodes: new Map(nodes.map(node => [node.id, node])),
+      nodes: nodesById,
       parentOf: node => node.parent,
       timeOf: node => node.time,
     },

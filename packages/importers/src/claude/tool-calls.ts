@@ -1,5 +1,6 @@
 import {
   asFields,
+  asFieldsList,
   asList,
   asText,
   baseName,
@@ -10,6 +11,7 @@ import {
   oneLine,
   paragraphs,
   parseJson,
+  sourceList,
   titled,
   type Fields,
 } from '../core';
@@ -68,6 +70,16 @@ export function formatWidget(block: Fields): string {
   }
 }
 
+/** A research report's citations. `title` is only the site's name. */
+function formatArtifactSources(citations: unknown): string {
+  return sourceList(
+    asFieldsList(citations).map(({ url, title, metadata }) => ({
+      url: asText(url),
+      title: firstText(asFields(metadata).preview_title, title),
+    }))
+  );
+}
+
 function formatKnownCall(tool: string, input: Fields): string {
   const fileName = baseName(asText(input.path));
   const extension = /\.(\w+)$/.exec(fileName)?.[1] ?? '';
@@ -78,6 +90,7 @@ function formatKnownCall(tool: string, input: Fields): string {
       return paragraphs([
         titled(title, fileBody(asText(input.content), language)),
         titled(`Edited ${title}`, fenced(asText(input.new_str), language)),
+        formatArtifactSources(input.md_citations),
       ]);
     }
     case 'create_file':

@@ -68,9 +68,50 @@ describe('text', () => {
     expect(shown(text('Sure.\n\n<antThinking>A good'))).toEqual([['assistant', 'Sure.']]);
   });
 
+  it('keeps a pair of tags that a sentence mentions', () => {
+    const answer = 'Write it as <antThinking>a note</antThinking> to hide it.';
+    expect(shown(text(answer))).toEqual([['assistant', answer]]);
+  });
+
   it('continues a sentence after a full-width comma', () => {
     expect(shown(text('据报道，'), text('窑温很高。'))).toEqual([
       ['assistant', '据报道，窑温很高。'],
+    ]);
+  });
+});
+
+describe('citations', () => {
+  const url = 'https://a.example';
+  const SOURCES = `\n\n**Sources**\n\n- <${url}>`;
+  const buildCitedText = (words: string) => text(words, { citations: [{ details: { url } }] });
+
+  it.each([
+    ['It fires at **', 'cone 6', '** in gas.'],
+    ['It fires at ', '**cone 6', '** in gas.'],
+    ['It fires at **cone 6', '', '** in gas.'],
+    ['**Note: ', 'It is hot.', '** Take care.'],
+    ['She said "', 'go slowly', '" twice.'],
+    ['Run `', 'fire', '` now.'],
+    ['|', 'Cone 6', '|'],
+    ['It is hot—', 'Orton', "'s cones say so."],
+    ['窑温', '很高', '而且稳定。'],
+  ])('joins %j, the cited %j and %j directly', (before, cited, after) => {
+    expect(shown(text(before), buildCitedText(cited), text(after))).toEqual([
+      ['assistant', before + cited + after + SOURCES],
+    ]);
+  });
+
+  it('separates a new paragraph from a cited sentence', () => {
+    expect(shown(buildCitedText('It is hot.'), text('## Next'))).toEqual([
+      ['assistant', `It is hot.\n\n## Next${SOURCES}`],
+    ]);
+  });
+
+  it("lists a research report's sources", () => {
+    const md_citations = [{ url, title: 'Site', metadata: { preview_title: 'Raku' } }];
+    const input = { title: 'Report', type: 'text/markdown', content: 'Fast.', md_citations };
+    expect(shown(use('artifacts', input))).toEqual([
+      ['tool', `**Report**\n\nFast.\n\n**Sources**\n\n- [Raku](${url})`],
     ]);
   });
 });

@@ -87,6 +87,12 @@ describe('with parent ids', () => {
     expect(order([said('Q1', 0, CLAUDE_ROOT), stopped, said('Q2', 2, 'A1')])).toBe('Q1 Q2');
   });
 
+  it('keeps the turns before a message that the export lacks', () => {
+    const start = [said('Q1', 0, CLAUDE_ROOT), said('A1', 1, 'Q1')];
+    const retries = [said('A2', 3, 'missing'), said('A2-retried', 4, 'missing')];
+    expect(order([...start, ...retries])).toBe('Q1 A1 A2-retried');
+  });
+
   it('keeps the turns from before parents were recorded, but no abandoned first prompt', () => {
     const old = [
       said('Q1', 0, null),
@@ -120,6 +126,16 @@ describe('a prompt', () => {
       { role: 'user', content: 'Look\n\n[File: notes.md]\n\n[File: pot.png]' },
       { role: 'user', kind: 'attachment', content: 'notes.md\n\nFeldspar' },
     ]);
+  });
+
+  it('falls back to `text` if every block is blank', () => {
+    const content = [{ type: 'text', text: '' }, { type: 'token_budget' }];
+    expect(order([{ sender: 'human', text: 'Hello', content }])).toBe('Hello');
+  });
+
+  it('names the file of a document block', () => {
+    const content = [{ type: 'document', title: 'brief.pdf' }];
+    expect(order([{ sender: 'human', content }])).toBe('[File: brief.pdf]');
   });
 
   it('can be nothing but a paste, which then gives the title', () => {
