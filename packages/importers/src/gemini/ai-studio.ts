@@ -8,6 +8,7 @@ import {
   fenced,
   finishConversation,
   firstText,
+  hasText,
   IMAGE_PLACEHOLDER,
   paragraphs,
   sourceList,
@@ -53,13 +54,33 @@ function contentOf(chunk: Fields): string {
   ]);
 }
 
-function codeRunsOf(chunk: Fields): string[] {
-  const hasOwnRun = chunk.executableCode ?? chunk.codeExecutionResult;
-  return (hasOwnRun ? [chunk] : asFieldsList(chunk.parts)).flatMap(holder => {
-    const { code, language } = asFields(holder.executableCode);
-    const { output } = asFields(holder.codeExecutionResult);
-    return [fenced(asText(code), asText(language).toLowerCase()), fenced(asText(output))];
-  });
+function formatCodeRun(chunk: Fields): string[] {
+  const { code, language } = asFields(chunk.executableCode);
+  const { output } = asFields(chunk.codeExecutionResult);
+  return [fenced(asText(code), asText(language).toLowerCase()), fenced(asText(output))];
+}
+
+const hasCodeRun = (holder: Fields): boolean =>
+  Boolean(holder.executableCode ?? holder.codeExecutionResult);
+
+/** Splits a chunk whose `parts` mix text with thoughts or code runs, keeping their order. */
+function splitChunk(chunk: Fields): Fields[] {
+  const parts = asFieldsList(chunk.parts);
+  const isMixed = parts.some(part => hasCodeRun(part) || (part.thought && !chunk.isThought));
+  if (!isMixed || hasCodeRun(chunk)) return [chunk];
+
+  const { role, createTime } = chunk;
+  const chunks: Fields[] = [];
+  for (const part of parts) {
+    const isThought = part.thought === true || chunk.isThought === true;
+    const previous = chunks.at(-1);
+    const continuesText =
+      previous?.isThought === isThought && !hasCodeRun(previous) && !hasCodeRun(part);
+    const text = (continuesText ? asText(chunks.pop()?.text) : '') + asText(part.text);
+    chunks.push({ ...part, role, createTime, isThought, text });
+  }
+  const isTextInParts = parts.some(part => hasText(part.text));
+  return [...chunks, { ...chunk, text: isTextInParts ? '' : chunk.text, parts: [] }];
 }
 
 function readChunk(chunk: Fields): MessageInput[] {
@@ -71,7 +92,7 @@ function readChunk(chunk: Fields): MessageInput[] {
       content: contentOf(chunk),
       createdAt,
     },
-    ...codeRunsOf(chunk).map((content): MessageInput => ({ role: 'tool', content, createdAt })),
+    ...formatCodeRun(chunk).map((content): MessageInput => ({ role: 'tool', content, createdAt })),
     { role: 'system', content: asText(chunk.errorMessage), createdAt },
   ];
 }
@@ -89,7 +110,7 @@ export function readAiStudioChat(record: Fields, path: string): ReadOutcome {
     updatedAt: toIsoTime(record.updateTime),
     messages: [
       { role: 'system', content: asText(systemInstruction) || textOf(asFields(systemInstruction)) },
-      ...chunks.flatMap(readChunk),
+      ...chunks.flatMap(splitChunk).flatMap(readChunk),
     ],
   });
 }

@@ -19,13 +19,15 @@ const CELLS_SAMPLED = 50;
 /** Activity files, Workspace chats, and names without an extension. */
 const DATA_NAME = /\.(json|html?)$|^conversation_.*\.txt$|(?<!\.[a-z][a-z\d]{0,4})$/i;
 const NON_BINARY_NAME =
-  /(?<!\.(?:png|jpe?g|gif|webp|avif|heic|mp[34]|m4a|wav|ogg|mov|webm|pdf|zip))$/i;
+  /(?<!\.(?:png|jpe?g|gif|webp|avif|heic|mp[34]|m4a|wav|ogg|mov|webm|pdf|zip|dat))$/i;
 const AI_STUDIO_DIRECTORY = /ai ?studio[^/]*\//i;
 const GEMINI_PATH = /gemini|\bbard\b|ai ?studio/i;
+const GEMINI_DIRECTORY = /(gemini|\bbard\b|ai ?studio)[^/]*\//i;
 /** The user's own uploads lie beside the log, and can be exports themselves. */
 const UPLOAD_NAME = /-[\da-f]{16}(\.\w+)?$/;
 /** A zip as some service made it, where files that aren't ours can hold account details. */
-const SERVICE_EXPORT_PATH = /(^|\/)(takeout|conversations|users?|aforesaid)\b|\.zip$/i;
+const SERVICE_EXPORT_PATH =
+  /(^|\/)(takeout|conversations|users?|aforesaid)(\b[^/]*\/|(-\w+)?\.json$)|(\/|__)[^/]*\.zip$/i;
 
 export async function isPage(file: ExportFile): Promise<boolean> {
   return /^\s*</.test(await readStart(file, 64));
@@ -64,10 +66,14 @@ async function thoseHoldingGemini(files: ExportFile[]): Promise<ExportFile[]> {
   return found;
 }
 
-function isCandidate({ path }: ExportFile): boolean {
+/** Drive zips a selection of files without their directory. */
+const isTopLevel = (path: string): boolean => !path.includes('/');
+
+function isCandidate({ path }: ExportFile, isUserCreatedZip: boolean): boolean {
   // AI Studio names a file after its chat, so a title like "Next.js" appears to have an extension.
   if (AI_STUDIO_DIRECTORY.test(path)) return true;
-  return DATA_NAME.test(baseName(path)) && !UPLOAD_NAME.test(baseName(path));
+  if (UPLOAD_NAME.test(path)) return false;
+  return DATA_NAME.test(baseName(path)) || (isUserCreatedZip && isTopLevel(path));
 }
 
 /** Names are translated, so content decides. Paths only keep other products' files unread. */
@@ -75,11 +81,17 @@ export async function locateGemini({ isZip, files }: OpenedExport): Promise<Expo
   const [first] = files;
   if (!isZip) return first && (await holdsGemini(first)) ? files : [];
 
-  const candidates = filesNamed(files, NON_BINARY_NAME).filter(isCandidate);
+  const isUserCreatedZip = !files.some(({ path }) => SERVICE_EXPORT_PATH.test(path));
+  const candidates = filesNamed(files, NON_BINARY_NAME).filter(file =>
+    isCandidate(file, isUserCreatedZip)
+  );
   const found = await thoseHoldingGemini(candidates.filter(({ path }) => GEMINI_PATH.test(path)));
-  if (found.length > 0) return found;
+  // In a zip of the user's own, one chat's title says nothing about the files beside it.
+  const isComplete = found.some(({ path }) => !isUserCreatedZip || GEMINI_DIRECTORY.test(path));
+  if (isComplete) return found;
 
   const others = candidates.filter(({ path }) => !GEMINI_PATH.test(path));
-  const isUserCreatedZip = !files.some(({ path }) => SERVICE_EXPORT_PATH.test(path));
-  return thoseHoldingGemini(isUserCreatedZip ? others : others.filter(isActivityLog));
+  return found.concat(
+    await thoseHoldingGemini(isUserCreatedZip ? others : others.filter(isActivityLog))
+  );
 }

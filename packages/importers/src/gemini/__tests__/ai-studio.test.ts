@@ -58,6 +58,27 @@ it.each([
   expect((await readChat([PROMPT_CHUNK, chunk])).messages.slice(1)).toEqual([expected]);
 });
 
+it('keeps the order of thoughts, text and code runs within one chunk', async () => {
+  const parts = [
+    { text: 'Hmm', thought: true },
+    { text: 'Let me ' },
+    { text: 'see.' },
+    { executableCode: { code: '6*7' } },
+    { codeExecutionResult: { output: '42' } },
+    { text: 'It is 42.' },
+  ];
+
+  const { messages } = await readChat([{ role: 'model', text: 'HmmLet me see.It is 42.', parts }]);
+
+  expect(messages).toEqual([
+    { role: 'assistant', kind: 'reasoning', content: 'Hmm' },
+    { role: 'assistant', content: 'Let me see.' },
+    { role: 'tool', content: '```\n6*7\n```' },
+    { role: 'tool', content: '```\n42\n```' },
+    { role: 'assistant', content: 'It is 42.' },
+  ]);
+});
+
 describe('externalId', () => {
   const buildChunk = (role: string, text: string, minute: number) => ({
     role,

@@ -97,6 +97,22 @@ describe('locating files in a zip', () => {
       expect(conversations).toMatchObject([{ title }]);
     }
   );
+
+  it.each([
+    ['', 'Gemini tips'],
+    ['chats/', 'Gemini tips'],
+    ['', 'Debugging Next.js'],
+    ['', 'User onboarding'],
+  ])(
+    'finds every AI Studio chat in directory %j when one is titled %s',
+    async (directory, title) => {
+      const conversations = await readZip({
+        [`${directory}Clay`]: buildAiStudioChat('One'),
+        [`${directory}${title}`]: buildAiStudioChat('Two'),
+      });
+      expect(conversations.map(conversation => conversation.title).sort()).toEqual(['Clay', title]);
+    }
+  );
 });
 
 describe('invalid input', () => {
