@@ -18,7 +18,11 @@ export function importCallsOver(request: Requester): ImportCalls {
   }
   return {
     createImport: newImport => call('POST', '/imports', newImport),
-    uploadBatch: (id, batch) => call('POST', `/imports/${id}/batches`, batch),
+    uploadBatch: (id, { batchId, conversationsJson }) =>
+      call('POST', `/imports/${id}/batches`, {
+        batchId,
+        conversations: JSON.parse(conversationsJson),
+      }),
     updateImport: (id, update) => call('PATCH', `/imports/${id}`, update),
   };
 }
@@ -34,7 +38,7 @@ async function uploadImport(api: ImportCalls, ready: ReadyImport): Promise<void>
   for await (const step of inBatches(outcomes, IMPORT_BATCHES)) {
     if (step.type !== 'batch')
       throw new Error(`${fileName} holds a conversation too large to send.`);
-    const batch = { batchId: crypto.randomUUID(), conversations: step.conversations };
+    const batch = { batchId: crypto.randomUUID(), conversationsJson: step.conversationsJson };
     const [failure] = (await api.uploadBatch(id, batch)).failures;
     if (failure) throw new Error(`A conversation of ${fileName} was refused: ${failure.reason}`);
   }

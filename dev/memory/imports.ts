@@ -66,8 +66,9 @@ export function importCalls(archive: MemoryArchive): ImportCalls {
       return toRecord(started);
     },
 
-    async uploadBatch(id, body) {
-      const { batchId, conversations: inputs } = checked(batchSchema, body, 422);
+    async uploadBatch(id, { batchId, conversationsJson }) {
+      const body = { batchId, conversations: JSON.parse(conversationsJson) };
+      const { conversations: inputs } = checked(batchSchema, body, 422);
       const target = find(imports, id, 'import');
       const previousResult = target.answers.get(batchId);
       if (previousResult) return previousResult;

@@ -74,7 +74,10 @@ describe.each(IMPLEMENTATIONS)('$name', ({ createServices, getCode }) => {
 
   async function importConversations(conversations: ConversationInput[], source?: Source) {
     const { id } = await startImport(source);
-    const result = await api.uploadBatch(id, { batchId: 'batch', conversations });
+    const result = await api.uploadBatch(id, {
+      batchId: 'batch',
+      conversationsJson: JSON.stringify(conversations),
+    });
     return { id, ...result };
   }
 
@@ -127,7 +130,10 @@ describe.each(IMPLEMENTATIONS)('$name', ({ createServices, getCode }) => {
 
     it('count a replayed batch once', async () => {
       const { id } = await importConversations(createConversations(2));
-      await api.uploadBatch(id, { batchId: 'batch', conversations: createConversations(2) });
+      await api.uploadBatch(id, {
+        batchId: 'batch',
+        conversationsJson: JSON.stringify(createConversations(2)),
+      });
       expect(await api.listImports()).toMatchObject([{ counts: createCounts({ new: 2 }) }]);
     });
 

@@ -123,9 +123,11 @@ describe.each([
     const [acknowledged, interrupted] = Object.values(expectedState.archive);
     const newImport = { id: crypto.randomUUID(), source: 'claude', fileName: 'a.zip' } as const;
     const { id } = await api.createImport(newImport);
-    await api.uploadBatch(id, { batchId: '1', conversations: [acknowledged!] });
+    await api.uploadBatch(id, { batchId: '1', conversationsJson: JSON.stringify([acknowledged]) });
     const error = await injectDuringWrite(injectFault, () =>
-      api.uploadBatch(id, { batchId: '2', conversations: [interrupted!] }).catch(error => error)
+      api
+        .uploadBatch(id, { batchId: '2', conversationsJson: JSON.stringify([interrupted]) })
+        .catch(error => error)
     );
     expect(error.name).toBe('UnreachableError');
     return { importId: id, acknowledged };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { sourceSchema, timeSchema, type ConversationInput } from './conversation';
+import { sourceSchema, timeSchema } from './conversation';
 import { LIMITS } from './limits';
 
 export const importCountsSchema = z.object({
@@ -58,7 +58,8 @@ export type ImportUpdate = z.infer<typeof importUpdateSchema>;
 
 export interface Batch {
   batchId: string;
-  conversations: ConversationInput[];
+  /** A JSON array of `ConversationInput`. Batching has already serialized it, to measure it. */
+  conversationsJson: string;
 }
 
 export const batchResultSchema = z.object({

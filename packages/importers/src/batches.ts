@@ -4,6 +4,7 @@ import type { ReadOutcome } from './export-plan';
 
 /** Room for what a request puts around its conversations. */
 const ENVELOPE_BYTES = 100;
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 export interface BatchLimits {
   conversations: number;
@@ -26,14 +27,23 @@ export const PUSH_BATCHES: BatchLimits = {
 
 /** A batch to send, or one conversation that won't be sent. */
 export type BatchStep =
-  | { type: 'batch'; conversations: ConversationInput[] }
+  | { type: 'batch'; conversations: ConversationInput[]; conversationsJson: string }
   | Exclude<ReadOutcome, { type: 'conversation' }>;
 
 // Every engine we run on has it, but React Native's types don't say so.
-declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+declare const TextEncoder: new () => {
+  encodeInto(text: string, destination: Uint8Array): { written: number };
+};
 
-function bytesAsJson(conversation: ConversationInput): number {
-  return new TextEncoder().encode(JSON.stringify(conversation)).length;
+/** Counts UTF-8 bytes in a reused buffer, which is several times as fast as `encode`. */
+function createByteCounter(): (text: string) => number {
+  const encoder = new TextEncoder();
+  let buffer = new Uint8Array(0);
+  return text => {
+    const maxBytes = text.length * MAX_UTF8_BYTES_PER_CODE_UNIT;
+    if (buffer.length < maxBytes) buffer = new Uint8Array(maxBytes);
+    return encoder.encodeInto(text, buffer).written;
+  };
 }
 
 function tooLarge({ title }: ConversationInput, limits: BatchLimits): BatchStep {
@@ -49,11 +59,14 @@ export async function* inBatches(
   outcomes: AsyncIterable<ReadOutcome> | Iterable<ReadOutcome>,
   limits: BatchLimits
 ): AsyncGenerator<BatchStep> {
+  const countBytes = createByteCounter();
   let conversations: ConversationInput[] = [];
+  let itemsJson = '';
   let bytes = ENVELOPE_BYTES;
   const takeBatch = (): BatchStep => {
-    const batch: BatchStep = { type: 'batch', conversations };
+    const batch: BatchStep = { type: 'batch', conversations, conversationsJson: `[${itemsJson}]` };
     conversations = [];
+    itemsJson = '';
     bytes = ENVELOPE_BYTES;
     return batch;
   };
@@ -63,12 +76,14 @@ export async function* inBatches(
       yield outcome;
       continue;
     }
-    const size = bytesAsJson(outcome.conversation);
+    const json = JSON.stringify(outcome.conversation);
+    const size = countBytes(json);
     if (size > (limits.bytesAlone ?? limits.bytes - ENVELOPE_BYTES)) {
       yield tooLarge(outcome.conversation, limits);
       continue;
     }
     if (conversations.length > 0 && bytes + size > limits.bytes) yield takeBatch();
+    itemsJson += conversations.length > 0 ? `,${json}` : json;
     conversations.push(outcome.conversation);
     bytes += size + ','.length;
     if (conversations.length === limits.conversations || bytes >= limits.bytes) yield takeBatch();

@@ -60,8 +60,11 @@ export function createHttpServices(options: HttpOptions): { api: ArchiveApi; aut
 
     listImports: async () => (await call('GET', '/imports', importListSchema)).imports,
     createImport: body => call('POST', '/imports', importRecordSchema, { body }),
-    uploadBatch: (id, body) =>
-      call('POST', `${item('/imports', id)}/batches`, batchResultSchema, { body, ...SLOW }),
+    uploadBatch: (id, { batchId, conversationsJson }) =>
+      call('POST', `${item('/imports', id)}/batches`, batchResultSchema, {
+        bodyJson: `{"batchId":${JSON.stringify(batchId)},"conversations":${conversationsJson}}`,
+        ...SLOW,
+      }),
     updateImport: (id, body) => call('PATCH', item('/imports', id), importRecordSchema, { body }),
     deleteImport: id => call('DELETE', item('/imports', id), noReply, SLOW),
 

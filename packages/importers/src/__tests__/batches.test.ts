@@ -38,6 +38,15 @@ it('sends a large conversation alone, up to exactly 32 MB, and reports a larger 
   ]);
 });
 
+it('serializes the conversations of each batch as one JSON array', async () => {
+  const [first, second, third] = ['a "b"', '数据\n😀', 'c'].map(chat);
+  const steps = await collect(inBatches([first, second, third], { conversations: 2, bytes: MB }));
+  expect(steps).toMatchObject([
+    { conversationsJson: JSON.stringify([first.conversation, second.conversation]) },
+    { conversationsJson: JSON.stringify([third.conversation]) },
+  ]);
+});
+
 it('keeps every request within its size in UTF-8, in order, and loses nothing', async () => {
   const contents = fc.array(fc.string({ unit: 'binary', maxLength: 150, size: 'max' }));
   const property = fc.asyncProperty(contents, async texts => {

@@ -6,6 +6,8 @@ export interface Call<T> {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   path: string;
   body?: unknown;
+  /** In place of `body`, if that is already serialized. */
+  bodyJson?: string;
   reply: z.ZodType<T>;
   timeoutMs?: number;
   signal?: AbortSignal;
@@ -57,10 +59,10 @@ function toError(status: number, text: string): Error {
 
 async function exchange(
   server: string,
-  { method, path, body, signal, timeoutMs = DEFAULT_TIMEOUT_MS }: Call<unknown>,
+  { method, path, body, bodyJson, signal, timeoutMs = DEFAULT_TIMEOUT_MS }: Call<unknown>,
   accessToken: string | undefined
 ): Promise<{ status: number; text: string }> {
-  const json = body === undefined ? undefined : JSON.stringify(body);
+  const json = body === undefined ? bodyJson : JSON.stringify(body);
   const headers: Record<string, string> = { Accept: 'application/json' };
   if (json) headers['Content-Type'] = 'application/json';
   if (accessToken) headers.Authorization = `Bearer ${accessToken}`;

@@ -42,8 +42,11 @@ export async function uploadPart(part: ExportPart, upload: Upload): Promise<void
     tally.failures.push({ title: failure(title ?? '', reason).title, reason });
   }
 
-  async function send(conversations: ConversationInput[]): Promise<void> {
-    const batch = { batchId: uuid(), conversations };
+  async function send(
+    conversations: ConversationInput[],
+    conversationsJson: string
+  ): Promise<void> {
+    const batch = { batchId: uuid(), conversationsJson };
     try {
       const result = await withRetries(() => api.uploadBatch(importId, batch), signal);
       for (const { index, reason } of result.failures)
@@ -63,8 +66,8 @@ export async function uploadPart(part: ExportPart, upload: Upload): Promise<void
       if (step.type === 'blank') tally.blank += 1;
       else if (step.type === 'failed') listFailure(step.title, step.reason);
       else {
-        const sending: Promise<void> = send(step.conversations).finally(() =>
-          inFlight.delete(sending)
+        const sending: Promise<void> = send(step.conversations, step.conversationsJson).finally(
+          () => inFlight.delete(sending)
         );
         inFlight.add(sending);
       }

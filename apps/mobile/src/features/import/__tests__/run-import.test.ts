@@ -85,7 +85,7 @@ describe('runImport', () => {
   it('names the conversations of a batch that keeps failing, and goes on', async () => {
     const { run, api, server } = setUp();
     api.uploadBatch = (id, batch) =>
-      batch.conversations[0].title === 'Chat 50'
+      JSON.parse(batch.conversationsJson)[0].title === 'Chat 50'
         ? Promise.reject(new ApiError(503, 'timeout', 'That took too long.'))
         : server.uploadBatch(id, batch);
 
@@ -100,7 +100,7 @@ describe('runImport', () => {
     const unreachable = () => Promise.reject(new UnreachableError());
     api.uploadBatch = vi.fn((id, batch) => {
       api.updateImport = unreachable;
-      return batch.conversations[0].title === 'Chat 0'
+      return JSON.parse(batch.conversationsJson)[0].title === 'Chat 0'
         ? server.uploadBatch(id, batch)
         : unreachable();
     });
