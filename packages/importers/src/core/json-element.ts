@@ -25,7 +25,8 @@ export interface JsonSpan {
 export class JsonElement {
   /** The number of code units appended so far. */
   length = 0;
-  private chunks: string[] = [];
+  private text = '';
+  /** The first chunks, which outlive `discardText`. */
   private prefix = '';
   private readonly largeValues: [start: number, end: number][] = [];
 
@@ -35,10 +36,10 @@ export class JsonElement {
   ) {}
 
   appendText(chunk: string): void {
-    if (this.length < PREFIX_LENGTH) this.prefix += chunk.slice(0, PREFIX_LENGTH - this.length);
+    if (this.length < PREFIX_LENGTH) this.prefix += chunk;
     this.length += chunk.length;
     if (this.length > MAX_LENGTH) this.discardText(TOO_LARGE);
-    if (!this.fault) this.chunks.push(chunk);
+    if (!this.fault) this.text += chunk;
   }
 
   /** Records the file offsets of a top-level field's value that is an object or an array. */
@@ -57,12 +58,12 @@ export class JsonElement {
 
   /** Returns undefined if the text is invalid JSON or was discarded. */
   parse(): unknown {
-    return parseJson(this.chunks.join(''));
+    return parseJson(this.text);
   }
 
   /** Parses the record with null for its large values, at a fraction of the cost of `parse`. */
   parseOutline(): Fields {
-    const text = this.chunks.join('');
+    const { text } = this;
     let outline = '';
     let index = 0;
     for (const [start, end] of this.largeValues) {
@@ -74,12 +75,12 @@ export class JsonElement {
 
   /** The first title in the text, to identify a record that can't be parsed. */
   guessTitle(): string {
-    return asText(parseJson(TITLE_FIELD.exec(this.prefix)?.[1] ?? '""'));
+    return asText(parseJson(TITLE_FIELD.exec(this.prefix.slice(0, PREFIX_LENGTH))?.[1] ?? '""'));
   }
 
   private discardText(fault: string): void {
     if (this.fault) return;
     this.fault = fault;
-    this.chunks = [];
+    this.text = '';
   }
 }

@@ -13,11 +13,10 @@ const CLOSE_OBJECT = 0x7d;
 const SEPARATORS = /[\s,]*/y;
 const SCALAR = /[^,\]]*/y;
 /**
- * Everything before the next bracket, or before the next string that is long, escaped or cut by
- * the chunk's end. Hermes has no JIT and runs this several times as fast as a loop over characters.
- * The repetition is bounded to limit the regex engine's backtracking stack.
+ * Everything before the next bracket, or before the next string that is escaped or cut by the
+ * chunk's end. The group's repetition is bounded to limit the regex engine's backtracking stack.
  */
-const PLAIN_TOKENS = /[^"{}[\]]*(?:"[^"\\]{0,64}"[^"{}[\]]*){0,100}/y;
+const PLAIN_TOKENS = /[^"{}[\]]*(?:"[^"\\]*"[^"{}[\]]*){0,100}/y;
 const WRAPPER_KEY = /[{,]\s*"conversations"\s*:\s*$/;
 const LOOKBEHIND_LENGTH = 128;
 
@@ -155,12 +154,19 @@ class JsonSplitter {
   }
 }
 
+/** Like `splitJson`, but yields the records that end in one chunk as one array. */
+export async function* splitJsonByChunk(
+  chunks: AsyncIterable<string>
+): AsyncGenerator<JsonElement[]> {
+  const splitter = new JsonSplitter();
+  for await (const chunk of chunks) yield splitter.scanChunk(chunk);
+  splitter.checkEnd();
+}
+
 /**
  * Yields the records of a JSON array, of `{"conversations": […]}`, of JSON Lines, or a lone object.
  * Rejects with `DamagedExport` if the text is none of these or is truncated.
  */
 export async function* splitJson(chunks: AsyncIterable<string>): AsyncGenerator<JsonElement> {
-  const splitter = new JsonSplitter();
-  for await (const chunk of chunks) yield* splitter.scanChunk(chunk);
-  splitter.checkEnd();
+  for await (const elements of splitJsonByChunk(chunks)) yield* elements;
 }

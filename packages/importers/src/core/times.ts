@@ -1,7 +1,10 @@
 import { expandIsoTime } from '@aforesaid/contract';
+import memoizeOne from 'memoize-one';
 
 const UTC_TIME_WITH_FRACTION = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3,}Z$/;
 const MILLISECONDS_END = '2000-01-01T00:00:00.000'.length;
+const HOUR_END = '2000-01-01T00'.length;
+const HOUR_MS = 3_600_000;
 const EPOCH_NUMBER = /^\d{9,19}(\.\d+)?$/;
 
 /** As seconds this is the year 5138; as milliseconds, 1973. */
@@ -29,8 +32,25 @@ export function toMillis(value: unknown): number | undefined {
   return millis > 0 && millis < LAST_MILLISECONDS ? millis : undefined;
 }
 
+/** `toISOString` is slow, and consecutive messages tend to share their hour. */
+const formatHour = memoizeOne((epochHour: number): string =>
+  new Date(epochHour * HOUR_MS).toISOString().slice(0, HOUR_END)
+);
+
+function padDigits(value: number, digitCount: number): string {
+  return String(value).padStart(digitCount, '0');
+}
+
+function formatIsoTime(millis: number): string {
+  const hour = formatHour(Math.floor(millis / HOUR_MS));
+  const minute = padDigits(Math.floor(millis / 60_000) % 60, 2);
+  const second = padDigits(Math.floor(millis / 1000) % 60, 2);
+  // `join` gives a flat string. V8's fast JSON.stringify gives up on a concatenated one.
+  return [hour, minute, `${second}.${padDigits(millis % 1000, 3)}Z`].join(':');
+}
+
 /** What `toMillis` reads, in one form whose text order is time order. */
 export function toIsoTime(value: unknown): string | undefined {
   const millis = toMillis(value);
-  return millis === undefined ? undefined : new Date(millis).toISOString();
+  return millis === undefined ? undefined : formatIsoTime(millis);
 }

@@ -40,9 +40,11 @@ function isGeminiRecord(record: Fields): boolean {
 async function holdsGemini(file: ExportFile): Promise<boolean> {
   if (!(await isPage(file))) return holdsRecords(file, isGeminiRecord);
   let sampled = 0;
-  for await (const cell of splitCells(file.readText())) {
-    if (readHtmlRecord(cell).isGemini) return true;
-    if (++sampled === CELLS_SAMPLED) break;
+  for await (const cells of splitCells(file.readText())) {
+    for (const cell of cells) {
+      if (readHtmlRecord(cell).isGemini) return true;
+      if (++sampled === CELLS_SAMPLED) return false;
+    }
   }
   return false;
 }

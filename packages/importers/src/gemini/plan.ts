@@ -1,9 +1,10 @@
 import {
   asFields,
   checkCount,
-  splitJson,
+  splitJsonByChunk,
   unreadable,
   type Fields,
+  type JsonElement,
   type OpenedExport,
 } from '../core';
 import type { ExportFile } from '../export-file';
@@ -23,21 +24,28 @@ import { isWorkspaceChat, readWorkspaceChat } from './workspace';
 /** Bounds memory, since all records are held at once. 200 MB of real activity has far fewer. */
 const MAX_RECORD_COUNT = 500_000;
 
+/** An activity record, or the outcome of a whole chat or of a record that cannot be parsed. */
+type Entry = ActivityRecord | ReadOutcome;
+
 function readChat(record: Fields, path: string): ReadOutcome | undefined {
   if (isWorkspaceChat(record)) return readWorkspaceChat(record, path);
   return isAiStudioChat(record) ? readAiStudioChat(record, path) : undefined;
 }
 
-/** Yields activity records, and outcomes for whole chats and for records that cannot be parsed. */
-async function* readEntries(file: ExportFile): AsyncGenerator<ActivityRecord | ReadOutcome> {
+function readJsonEntry(element: JsonElement, path: string): Entry {
+  const record = element.parse();
+  if (record === undefined) return unreadable(element);
+  return readChat(asFields(record), path) ?? readJsonRecord(asFields(record));
+}
+
+/** Yields a chunk's entries together: they are so small that a promise for each would be costly. */
+async function* readEntries(file: ExportFile): AsyncGenerator<Entry[]> {
   if (await isPage(file)) {
-    for await (const cell of splitCells(file.readText())) yield readHtmlRecord(cell);
+    for await (const cells of splitCells(file.readText())) yield cells.map(readHtmlRecord);
     return;
   }
-  for await (const element of splitJson(file.readText())) {
-    const record = element.parse();
-    if (record === undefined) yield unreadable(element);
-    else yield readChat(asFields(record), file.path) ?? readJsonRecord(asFields(record));
+  for await (const elements of splitJsonByChunk(file.readText())) {
+    yield elements.map(element => readJsonEntry(element, file.path));
   }
 }
 
@@ -48,10 +56,13 @@ export async function planGemini(files: ExportFile[], { pace }: OpenedExport): P
   let recordCount = 0;
   for (const file of files) {
     const log: ActivityRecord[] = [];
-    for await (const entry of readEntries(file)) {
-      checkCount(++recordCount, MAX_RECORD_COUNT, 'activity entries');
-      if ('type' in entry) outcomes.push(entry);
-      else if (entry.isGemini) log.push(entry);
+    for await (const entries of readEntries(file)) {
+      for (const entry of entries) {
+        if ('type' in entry) outcomes.push(entry);
+        else if (entry.isGemini) log.push(entry);
+      }
+      recordCount += entries.length;
+      checkCount(recordCount, MAX_RECORD_COUNT, 'activity entries');
       checkCount(outcomes.length);
     }
     if (log.length > 0) logs.push(log);

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
   attachmentNames,
@@ -33,6 +34,13 @@ describe('toIsoTime', () => {
     '2026-03-01T17:30:00.123+0530',
     ' 2026-03-01 12:00:00.123 ',
   ])('reads %s', value => expect(toIsoTime(value)).toBe('2026-03-01T12:00:00.123Z'));
+
+  it('formats like Date.prototype.toISOString', () => {
+    const property = fc.property(fc.integer({ min: 1e11, max: 1e14 - 1 }), millis => {
+      expect(toIsoTime(millis)).toBe(new Date(millis).toISOString());
+    });
+    fc.assert(property, { seed: 1, numRuns: 1000 });
+  });
 
   it.each([null, '', 0, -5, Infinity, 'soon', '2026-13-01T00:00:00Z', '9999-12-31', {}])(
     'finds no time in %s',

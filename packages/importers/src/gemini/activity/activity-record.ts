@@ -26,14 +26,19 @@ export interface ActivityRecord {
 const CHAT_LINK =
   /(?:gemini|bard)\.google\.com\/(?:u\/\d+\/)?(?:app|chat|gem\/[\w-]+)\/(?:c\/)?([\w-]+)/g;
 
+/** In V8 a substring or a concatenation retains its source, here a whole chunk of the file. */
+export function copyString(text: string): string {
+  return ` ${text}`.slice(1);
+}
+
 /** The distinct chat ids that `text` links to. */
 export function extractChatIds(text: string): string[] {
-  const chatIds = new Set<string>();
+  const chatIds: string[] = [];
   // `matchAll` clones the pattern on every call, which is costly once per record.
   for (let match = CHAT_LINK.exec(text); match; match = CHAT_LINK.exec(text)) {
-    chatIds.add(match[1] ?? '');
+    if (match[1] && match[1] !== chatIds[0]) chatIds.push(copyString(match[1]));
   }
-  return [...chatIds];
+  return chatIds.length > 1 ? [...new Set(chatIds)] : chatIds;
 }
 
 /** Product names are translated, but keep this word. */
@@ -48,5 +53,5 @@ export function normalizeNewlines(text: string): string {
 /** Converts `answerHtml` to Markdown, or to a placeholder if it has tags but no text. */
 export function convertAnswer(answerHtml: string): string {
   if (answerHtml === '') return '';
-  return htmlToMarkdown(answerHtml) || '[Generated media]';
+  return copyString(htmlToMarkdown(answerHtml)) || '[Generated media]';
 }

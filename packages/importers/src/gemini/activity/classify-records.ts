@@ -1,4 +1,4 @@
-import type { Pace } from '../../core';
+import { forEachPaced, type Pace } from '../../core';
 import type { ActivityRecord } from './activity-record';
 import { isLabelledEvent, labelledCanvas, labelledPrompt, learnLabel } from './labels';
 
@@ -55,20 +55,19 @@ export async function classifyRecords(
   const hasInferredLabel = learnLabel(sampleUnknownTitles(records));
   const turns: Turn[] = [];
   const canvases: Canvas[] = [];
-  for (const record of records) {
-    await pace();
+  await forEachPaced(records, pace, record => {
     const title = record.title.trim();
     const prompt = labelledPrompt(title);
     if (prompt !== undefined || hasTurnContent(record)) {
       turns.push({ record, prompt: prompt ?? title });
-      continue;
+      return;
     }
-    if (isLabelledEvent(title)) continue;
+    if (isLabelledEvent(title)) return;
 
     const canvas = asCanvas(record);
     const isUnansweredPrompt = hasInferredLabel(title) && !(canvas && title.includes('Canvas'));
     if (isUnansweredPrompt) turns.push({ record, prompt: title });
     else if (canvas) canvases.push(canvas);
-  }
+  });
   return { turns, canvases };
 }

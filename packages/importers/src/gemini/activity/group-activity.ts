@@ -1,5 +1,5 @@
 import { TIME_GROUP_ID_PREFIX } from '@aforesaid/contract';
-import { contentId, type Pace } from '../../core';
+import { contentId, forEachPaced, type Pace } from '../../core';
 import type { ActivityRecord } from './activity-record';
 import type { Canvas, Turn } from './classify-records';
 
@@ -42,22 +42,23 @@ function createTimeGroupId({ record, prompt }: Turn): string {
  */
 export async function groupTurns(turns: Turn[], pace: Pace): Promise<Map<string, Turn[]>> {
   const chats = new Map<string, Turn[]>();
+  const timeGroups = new Map<string, Turn[]>();
   let timeGroupId = '';
   let previousSecond = -Infinity;
-  for (const turn of sortTurns(turns)) {
-    await pace();
+  await forEachPaced(sortTurns(turns), pace, turn => {
     const { chatIds, second } = turn.record;
     if (chatIds.length > 0) {
       for (const id of chatIds) addTo(chats, id, turn);
     } else if (second === null) {
-      addTo(chats, createTimeGroupId(turn), turn);
+      addTo(timeGroups, createTimeGroupId(turn), turn);
     } else {
       if (second - previousSecond > MAX_GAP_SECONDS) timeGroupId = createTimeGroupId(turn);
       previousSecond = second;
-      addTo(chats, timeGroupId, turn);
+      addTo(timeGroups, timeGroupId, turn);
     }
-  }
-  return chats;
+  });
+  // The server stores batches concurrently only if they don't mix the two kinds.
+  return new Map([...timeGroups, ...chats]);
 }
 
 /** Documents by conversation id. Those that share a second and a title are versions of one. */

@@ -29,19 +29,18 @@ async function* alignChunksToTags(chunks: AsyncIterable<string>): AsyncGenerator
   yield remainder;
 }
 
-/** Splits a streamed My Activity page into the markup of each record. */
-export async function* splitCells(chunks: AsyncIterable<string>): AsyncGenerator<string> {
+/** Splits a streamed My Activity page into each record's markup, a chunk's records at a time. */
+export async function* splitCells(chunks: AsyncIterable<string>): AsyncGenerator<string[]> {
   let cell: string | undefined;
   for await (const chunk of alignChunksToTags(chunks)) {
     const [continuation = '', ...nextCells] = chunk.split(CELL_START);
     if (cell !== undefined) cell += continuation;
     if (cell !== undefined && cell.length > MAX_CELL_LENGTH) throw new DamagedExport(DAMAGED);
-    for (const nextCell of nextCells) {
-      if (cell !== undefined) yield cell;
-      cell = nextCell;
-    }
+    const cells = cell === undefined ? nextCells : [cell, ...nextCells];
+    cell = cells.pop();
+    yield cells;
   }
   if (cell === undefined) return;
   if (!PAGE_END.test(cell)) throw new DamagedExport(CUT_SHORT);
-  yield cell;
+  yield [cell];
 }

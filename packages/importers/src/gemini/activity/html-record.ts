@@ -3,6 +3,7 @@ import { looksLikeDate, readWrittenDate } from '../dates/written-date';
 import { htmlToText } from '../html/scan-html';
 import {
   convertAnswer,
+  copyString,
   extractChatIds,
   namesGemini,
   normalizeNewlines,
@@ -77,16 +78,9 @@ function notesStart(lines: Note[], answerHtml: string): number {
     start--;
     if (!lines[start - 1]?.url && COUNT.test(previous())) start--;
   }
-  const isGenerated = answerHtml.includes('<img') ? COUNT : GENERATED_COUNT;
-  return isGenerated.test(previous()) ? start - 1 : start;
-}
-
-/**
- * In V8 a substring retains the whole chunk that it came from, at two bytes a character if any of
- * the chunk needs them. `JSON.parse` allocates each string anew, at one byte where that is enough.
- */
-function cloneRecord(record: ActivityRecord): ActivityRecord {
-  return JSON.parse(JSON.stringify(record));
+  const isGeneratedCount =
+    GENERATED_COUNT.test(previous()) || (COUNT.test(previous()) && answerHtml.includes('<img'));
+  return isGeneratedCount ? start - 1 : start;
 }
 
 export function readHtmlRecord(cell: string): ActivityRecord {
@@ -95,17 +89,17 @@ export function readHtmlRecord(cell: string): ActivityRecord {
   const { lines, writtenDate, answerHtml } = splitBody(body);
   const titleLineCount = notesStart(lines, answerHtml);
   const chatIds = extractChatIds(caption);
-  return cloneRecord({
+  const titleLines = lines.slice(0, titleLineCount).map(line => line.text);
+  return {
     isGemini: chatIds.length > 0 || namesGemini(header) || namesGemini(caption),
-    title: lines
-      .slice(0, titleLineCount)
-      .map(line => line.text)
-      .join('\n'),
-    notes: lines.slice(titleLineCount),
-    uploadNames: otherCells.flatMap(extractFileNames),
+    title: copyString(titleLines.join('\n')),
+    notes: lines
+      .slice(titleLineCount)
+      .map(({ text, url }) => ({ text: copyString(text), url: copyString(url) })),
+    uploadNames: extractFileNames(otherCells.join('')).map(copyString),
     second: readWrittenDate(writtenDate),
-    writtenDate,
+    writtenDate: copyString(writtenDate),
     answer: convertAnswer(answerHtml),
     chatIds,
-  });
+  };
 }

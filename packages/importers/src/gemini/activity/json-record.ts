@@ -7,15 +7,22 @@ import {
   type ActivityRecord,
 } from './activity-record';
 
-/** V8 stores a concatenation as a tree of its parts, which would retain the answer's HTML. */
-function flattenString(text: string): string {
-  return ` ${text}`.slice(1);
-}
-
-export function readJsonRecord(fields: Fields): ActivityRecord {
+/** A record that names no product counts if it has an answer. */
+function isGeminiProduct(fields: Fields, hasAnswer: boolean): boolean {
   const products = [fields.header, ...asList(fields.products), ...asList(fields.activityControls)]
     .filter(hasText)
     .join();
+  return products ? namesGemini(products) : hasAnswer;
+}
+
+/** Generated media are listed with the uploads, but `answerHtml` refers to them. */
+function listUploadNames({ imageFile, attachedFiles }: Fields, answerHtml: string): string[] {
+  if (!imageFile && !attachedFiles) return [];
+  const fileNames = [imageFile, ...asList(attachedFiles)].filter(hasText);
+  return fileNames.filter(name => !answerHtml.includes(name));
+}
+
+export function readJsonRecord(fields: Fields): ActivityRecord {
   const details = asFieldsList(fields.details).map(
     ({ url, name }) => `${asText(url)} ${asText(name)}`
   );
@@ -24,20 +31,18 @@ export function readJsonRecord(fields: Fields): ActivityRecord {
     .map(item => item.html)
     .filter(hasText);
   const answerHtml = normalizeNewlines(answers.join('<br>'));
-  const fileNames = [fields.imageFile, ...asList(fields.attachedFiles)].filter(hasText);
   const millis = toMillis(fields.time);
   return {
-    isGemini: chatIds.length > 0 || (products ? namesGemini(products) : answers.length > 0),
+    isGemini: chatIds.length > 0 || isGeminiProduct(fields, answers.length > 0),
     title: normalizeNewlines(asText(fields.title)),
     notes: asFieldsList(fields.subtitles).map(({ name, url }) => ({
       text: normalizeNewlines(asText(name)),
       url: asText(url),
     })),
-    // Generated media are listed with the uploads, but the answer refers to them.
-    uploadNames: fileNames.filter(name => !answerHtml.includes(name)),
+    uploadNames: listUploadNames(fields, answerHtml),
     second: millis === undefined ? null : Math.floor(millis / 1000),
     writtenDate: asText(fields.time),
-    answer: flattenString(convertAnswer(answerHtml)),
+    answer: convertAnswer(answerHtml),
     chatIds,
   };
 }

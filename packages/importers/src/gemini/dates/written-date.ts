@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { monthNamed } from './month-names';
 import { namedOffset, takeNumericOffset } from './zone-offset';
 
@@ -5,7 +6,7 @@ const LONGEST_DATE = 120;
 const DAY_MS = 86_400_000;
 const BUDDHIST_ERA_YEARS = 543;
 
-const CLOCK = /(?<![\d.])(\d\d?)(?:[:.]| h |시 )(\d\d?)(?:[:.]| min |분 )(\d\d?)(?!\d)/;
+const CLOCK = /(?<![\d.])(\d\d?)(?:[:.]|\s+h\s+|시\s+)(\d\d?)(?:[:.]|\s+min\s+|분\s+)(\d\d?)(?!\d)/;
 const YEAR = /(?<!\d)\d{4}(?!\d)/;
 const WORD = /[\p{L}\p{M}]+/gu;
 
@@ -21,21 +22,16 @@ function asciiDigit(digit: string): string {
   return String((code >= 0x900 && code < 0xe00 ? code - 6 : code) % 16);
 }
 
-/** Lower-cases `text` and normalizes its digits and whitespace to ASCII. */
-function normalizeDate(text: string): string {
-  const asciiDigitText = /[^\s!-~]/.test(text)
-    ? text.replace(/\p{Cf}/gu, '').replace(/[^\P{Nd}\d]/gu, asciiDigit)
-    : text;
-  return asciiDigitText
-    .replace(/[\s年月日]+/g, ' ')
-    .trim()
-    .toLowerCase();
+/** Converts the digits of `text` to ASCII, and removes its direction marks. */
+function normalizeDigits(text: string): string {
+  if (!/[^\s!-~]/.test(text)) return text;
+  return text.replace(/\p{Cf}/gu, '').replace(/[^\P{Nd}\d]/gu, asciiDigit);
 }
 
 /** Whether a line is a date with a time, even one in words that `readWrittenDate` doesn't know. */
 export function looksLikeDate(line: string): boolean {
-  if (line.length > LONGEST_DATE || !/\p{Nd}{4}/u.test(line)) return false;
-  const text = normalizeDate(line);
+  if (line.length > LONGEST_DATE) return false;
+  const text = normalizeDigits(line);
   return CLOCK.test(text) && YEAR.test(text);
 }
 
@@ -61,9 +57,37 @@ function readMidnight(text: string, textWords: string[]): number | null {
   return Date.UTC(year > 2500 ? year - BUDDHIST_ERA_YEARS : year, month - 1, day);
 }
 
-function hourOfDay(hour: number, textWords: string[]): number {
-  if (textWords.some(word => AFTERNOON.has(word))) return (hour % 12) + 12;
-  return hour === 12 && textWords.some(word => MORNING.has(word)) ? 0 : hour;
+/** What a date says apart from its clock time. */
+interface Day {
+  /** Epoch seconds of midnight in the date's zone. */
+  startSecond: number;
+  isMorning: boolean;
+  isAfternoon: boolean;
+}
+
+/** Memoized because the log is in time order, so consecutive records tend to share their day. */
+const readDay = memoizeOne((textWithoutClock: string): Day | null => {
+  const text = textWithoutClock
+    .replace(/[\s年月日]+/g, ' ')
+    .trim()
+    .toLowerCase();
+  const { rest: dateText, minutes: statedOffset } = takeNumericOffset(text);
+  // Dots go, so that "p.m.", "p. m." and the Thai "มี.ค." are one word each.
+  const textWords = dateText.replace(/\. (?=m\.)|\./g, '').match(WORD) ?? [];
+  const midnight = readMidnight(dateText, textWords);
+  if (midnight === null) return null;
+
+  const offsetMinutes = statedOffset ?? namedOffset(textWords, textWithoutClock.includes('年'));
+  return {
+    startSecond: midnight / 1000 - offsetMinutes * 60,
+    isMorning: textWords.some(word => MORNING.has(word)),
+    isAfternoon: textWords.some(word => AFTERNOON.has(word)),
+  };
+});
+
+function getHourOfDay(hour: number, { isMorning, isAfternoon }: Day): number {
+  if (isAfternoon) return (hour % 12) + 12;
+  return hour === 12 && isMorning ? 0 : hour;
 }
 
 /**
@@ -72,18 +96,12 @@ function hourOfDay(hour: number, textWords: string[]): number {
  */
 export function readWrittenDate(line: string): number | null {
   if (line.length > LONGEST_DATE) return null;
-  const text = normalizeDate(line);
+  const text = normalizeDigits(line);
   const clock = CLOCK.exec(text);
-  if (!clock) return null;
-
-  const { rest: dateText, minutes: statedOffset } = takeNumericOffset(text.replace(clock[0], ' '));
-  // Dots go, so that "p.m.", "p. m." and the Thai "มี.ค." are one word each.
-  const textWords = dateText.replace(/\. (?=m\.)|\./g, '').match(WORD) ?? [];
-  const midnight = readMidnight(dateText, textWords);
-  if (midnight === null) return null;
+  const day = clock && readDay(text.replace(clock[0], ' '));
+  if (!clock || !day) return null;
 
   const [hour, minute, second] = [Number(clock[1]), Number(clock[2]), Number(clock[3])];
   if (hour > 23 || minute > 59 || second > 59) return null;
-  const offsetMinutes = statedOffset ?? namedOffset(textWords, line.includes('年'));
-  return midnight / 1000 + (hourOfDay(hour, textWords) * 60 + minute - offsetMinutes) * 60 + second;
+  return day.startSecond + (getHourOfDay(hour, day) * 60 + minute) * 60 + second;
 }

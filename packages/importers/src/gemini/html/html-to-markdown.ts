@@ -9,8 +9,7 @@ const SPACE = 0x20;
 
 const PARAGRAPHS = new Set('p div section details summary figure figcaption dt dd'.split(' '));
 const ENDED_BY_THE_NEXT = new Set(['li', 'tr', 'td', 'th']);
-const SPECIAL_CHARACTER = /[\n\r\t*_`~\\&|]/;
-const REPEATED_SPACE = / {2}/;
+const SPECIAL_SEQUENCE = /[\n\r\t*_`~\\&|]| {2}/;
 const BLOCK_MARKER_START = /^ ?[-+=#>\d]/;
 
 /** A bare line feed was in the answer. One with spaces around it came from indenting the page. */
@@ -67,7 +66,7 @@ class Converter implements Conversion, HtmlHandler {
 
   /** A fast check that lets most text skip `collapseSpace` and `escapeProse`. */
   private needsEscaping(text: string): boolean {
-    if (SPECIAL_CHARACTER.test(text) || REPEATED_SPACE.test(text)) return true;
+    if (SPECIAL_SEQUENCE.test(text)) return true;
     return this.writer.isAtLineStart && BLOCK_MARKER_START.test(text);
   }
 

@@ -43,7 +43,7 @@ const { fragment } = fc.letrec<{ fragment: string; element: string }>(tie => ({
     .map(nodes => nodes.join('')),
   element: fc
     .tuple(
-      fc.constantFrom('div', 'em', 'STRONG', 'pre', 'ul', 'x-tag1'),
+      fc.constantFrom('div', 'em', 'emu', 'strong', 'STRONG', 'strike', 'pre', 'ul', 'x-tag1'),
       attributes,
       tie('fragment')
     )
