@@ -3,6 +3,7 @@ import { v7 as newId } from 'uuid';
 import type { Transaction } from '../db/database';
 import { adoptConversations } from './adoption';
 import type { Copy } from './copy';
+import { lockGeminiBatch } from './gemini-locks';
 import { hashCopy } from './hash';
 import { lockNames } from './lock-names';
 import { planChanges } from './plan';
@@ -34,9 +35,12 @@ async function lockConversations(
   copies: Copy[]
 ): Promise<Known[]> {
   const externalIds = copies.map(({ externalId }) => externalId);
+  if (source === 'gemini') await lockGeminiBatch(tx, copies);
   const [, known] = await Promise.all([
-    // Gemini's turns move between conversations, so its batches can't run side by side.
-    lockNames(tx, source === 'gemini' ? [source] : externalIds.map(id => `${source} ${id}`)),
+    lockNames(
+      tx,
+      externalIds.map(id => `${source} ${id}`)
+    ),
     tx.query<Known>(
       `SELECT id, external_id AS "externalId", content_hash AS "contentHash"
        FROM conversations WHERE source = $1 AND external_id = ANY ($2) FOR UPDATE`,
@@ -46,10 +50,13 @@ async function lockConversations(
   return known.rows;
 }
 
-/** The lock keeps a conversation that is being deleted from coming back through a merge. */
+/**
+ * The lock keeps a conversation that is being deleted from coming back through a merge. Concurrent
+ * Gemini batches can overlap the same conversations, so they lock them in one order.
+ */
 async function readForUpdate(tx: Transaction, ids: string[]): Promise<Stored[]> {
   if (ids.length === 0) return [];
-  await tx.query('SELECT FROM conversations WHERE id = ANY ($1) FOR UPDATE', [ids]);
+  await tx.query('SELECT FROM conversations WHERE id = ANY ($1) ORDER BY id FOR UPDATE', [ids]);
   return readConversations(tx, ids);
 }
 
