@@ -1,18 +1,23 @@
 import type { ExportFile } from '@aforesaid/importers';
 import {
   BlobWriter,
+  configure,
   ZipReader,
   type FileEntry,
   type ZipReaderConstructorOptions,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { bytesWithin, SliceReader, type SlicedBytes } from './sliced-bytes';
 
-/** Each slice of a `File` costs a round trip to the browser's main process. */
-const CHUNK_BYTES = 1024 * 1024;
+const SLICE_BYTES = 2 * 1024 * 1024;
+/** One character outside Latin-1 doubles the size of its whole string, so short ones are faster. */
+const DECODED_CHUNK_BYTES = 64 * 1024;
+/** A read that stops early terminates its worker, which would be costly for many small entries. */
+const MIN_WORKER_ENTRY_BYTES = 2 * 1024 * 1024;
+/** A worker waits for the main thread after each chunk, so it needs large ones to stay busy. */
+const WORKER_CHUNK_BYTES = 1024 * 1024;
 const STORED = 0;
 
 const ZIP_OPTIONS: ZipReaderConstructorOptions = {
-  // The content security policy allows no worker made from a blob.
   useWebWorkers: false,
   checkCrc32: true,
   // Real exports have names that start with a slash, and no name here becomes a path on disk.
@@ -25,7 +30,10 @@ async function* decode(stream: ReadableStream<Uint8Array>): AsyncGenerator<strin
   const reader = stream.getReader();
   try {
     for (let next = await reader.read(); !next.done; next = await reader.read()) {
-      yield decoder.decode(next.value, { stream: true });
+      for (let start = 0; start < next.value.length; start += DECODED_CHUNK_BYTES) {
+        const bytes = next.value.subarray(start, start + DECODED_CHUNK_BYTES);
+        yield decoder.decode(bytes, { stream: true });
+      }
     }
     yield decoder.decode();
   } finally {
@@ -45,11 +53,12 @@ async function bytesOf(entry: FileEntry, zip: SlicedBytes): Promise<SlicedBytes>
 }
 
 function entryFile(entry: FileEntry, zip: SlicedBytes): ExportFile {
+  const useWebWorkers = entry.uncompressedSize >= MIN_WORKER_ENTRY_BYTES;
   return {
     path: entry.filename,
     size: entry.uncompressedSize,
     storedSize: entry.compressedSize,
-    readText: () => decode(entry.createReadable()),
+    readText: () => decode(entry.createReadable({ useWebWorkers })),
     listZip: async () => listZip(await bytesOf(entry, zip)),
   };
 }
@@ -59,13 +68,18 @@ async function listZip(zip: SlicedBytes): Promise<ExportFile[]> {
   return entries.flatMap(entry => (entry.directory ? [] : entryFile(entry, zip)));
 }
 
+/** In a browser, call this first. `workerUrl` serves zip.js's `zip-web-worker-native.js`. */
+export function configureZipWorkers(workerUrl: string): void {
+  configure({ workerURI: workerUrl, chunkSize: WORKER_CHUNK_BYTES });
+}
+
 /** A `File` or `Blob`, as the importers read it. */
 export function blobFile(name: string, blob: SlicedBytes): ExportFile {
   return {
     path: name,
     size: blob.size,
     storedSize: blob.size,
-    readText: () => decode(new SliceReader(blob).createReadable({ chunkSize: CHUNK_BYTES })),
+    readText: () => decode(new SliceReader(blob).createReadable({ chunkSize: SLICE_BYTES })),
     listZip: () => listZip(blob),
   };
 }

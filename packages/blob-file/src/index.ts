@@ -1,1 +1,1 @@
-export { blobFile } from './blob-file';
+export { blobFile, configureZipWorkers } from './blob-file';

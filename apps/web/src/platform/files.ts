@@ -1,11 +1,13 @@
 import type { Files, PickedFile } from '@aforesaid/mobile';
+import zipWorkerUrl from '@zip.js/zip.js/dist/zip-web-worker-native.js?url';
 
 /** Long enough for the user to answer a "Save as" dialog. */
 const OBJECT_URL_LIFETIME_MS = 5 * 60_000;
 
 /** The browser reads the user's own file in place, so there is no copy to remove. */
 export async function toPickedFile(file: File): Promise<PickedFile> {
-  const { blobFile } = await import('@aforesaid/blob-file');
+  const { blobFile, configureZipWorkers } = await import('@aforesaid/blob-file');
+  configureZipWorkers(zipWorkerUrl);
   return { file: blobFile(file.name, file), release: () => Promise.resolve() };
 }
 

@@ -14,9 +14,10 @@ async function textOf(file: ExportFile) {
 
 function metered(bytes: Buffer) {
   const blob = new Blob([bytes]);
-  const meter = { bytesRead: 0 };
+  const meter = { bytesRead: 0, sliceCount: 0 };
   const slice = (start: number, end: number) => {
     meter.bytesRead += end - start;
+    meter.sliceCount++;
     return blob.slice(start, end);
   };
   return { meter, file: blobFile('file', { size: blob.size, slice }) };
@@ -66,6 +67,14 @@ describe('a read that stops after the first chunk', () => {
     for (let attempt = 0; attempt < 10; attempt++) await readFirstChunk(entry!);
     expect((await textOf(entry!)) === text).toBe(true);
   });
+});
+
+it('reads many small entries from a few slices', async () => {
+  const texts = Array.from({ length: 50 }, (_, index) => `text ${index}`);
+  const zip = await zipFile('', Object.fromEntries(texts.map(text => [`${text}.txt`, text])));
+  const { meter, file } = metered(zip.buffer);
+  expect(await Promise.all((await file.listZip()).map(textOf))).toEqual(texts);
+  expect(meter.sliceCount).toBeLessThan(10);
 });
 
 it('opens a stored inner zip where it lies, without reading its media', async () => {
