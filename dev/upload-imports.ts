@@ -42,7 +42,7 @@ async function uploadImport(api: ImportCalls, ready: ReadyImport): Promise<void>
     const [failure] = (await api.uploadBatch(id, batch)).failures;
     if (failure) throw new Error(`A conversation of ${fileName} was refused: ${failure.reason}`);
   }
-  await api.updateImport(id, { status: 'done', tally: { read: conversations.length, blank: 0 } });
+  await api.updateImport(id, { status: 'done', tally: { read: conversations.length, skipped: 0 } });
 }
 
 /** Fills an archive through the same calls as the Import screen. */

@@ -1,7 +1,11 @@
-import type { ArchiveApi, ImportRecord, StoreOutcome } from '@aforesaid/contract';
+import {
+  hashConversation,
+  type ArchiveApi,
+  type ImportRecord,
+  type StoreOutcome,
+} from '@aforesaid/contract';
 import type { Copy } from '@aforesaid/server/conversations/copy';
 import { planChanges } from '@aforesaid/server/conversations/plan';
-import type { Stored } from '@aforesaid/server/conversations/read';
 import {
   afterBatch,
   afterUpdate,
@@ -9,11 +13,22 @@ import {
   toImportRecord,
 } from '@aforesaid/server/imports/progress';
 import { batchSchema, readBatch, toBatchResult } from '@aforesaid/server/imports/read-batch';
-import { checked, find, type MemoryArchive, type MemoryImport } from './memory-archive';
+import {
+  checked,
+  find,
+  type MemoryArchive,
+  type MemoryConversation,
+  type MemoryImport,
+} from './memory-archive';
 
 type ImportCalls = Pick<
   ArchiveApi,
-  'listImports' | 'createImport' | 'uploadBatch' | 'updateImport' | 'deleteImport'
+  | 'listImports'
+  | 'createImport'
+  | 'listContentHashes'
+  | 'uploadBatch'
+  | 'updateImport'
+  | 'deleteImport'
 >;
 
 function storeCopies(archive: MemoryArchive, copies: Copy[], into: MemoryImport): StoreOutcome[] {
@@ -23,10 +38,10 @@ function storeCopies(archive: MemoryArchive, copies: Copy[], into: MemoryImport)
   const held = new Map(stored.map(conversation => [conversation.externalId, conversation]));
 
   const plan = planChanges(stored, copies, { source, now: new Date().toISOString() });
-  for (const { conversation, firstKnownAs } of plan.writes) {
+  for (const { conversation, cause, firstKnownAs } of plan.writes) {
     const id = held.get(conversation.externalId)?.id ?? crypto.randomUUID();
     const importId = held.get(firstKnownAs)?.importId ?? into.id;
-    const written = { ...conversation, id, source, importId };
+    const written = { ...conversation, id, source, importId, contentHash: hashConversation(cause) };
     conversations.set(id, written);
     held.set(written.externalId, written);
   }
@@ -42,7 +57,7 @@ function storeCopies(archive: MemoryArchive, copies: Copy[], into: MemoryImport)
 
 export function importCalls(archive: MemoryArchive): ImportCalls {
   const { conversations, imports } = archive;
-  const broughtBy = (id: string): Stored[] =>
+  const broughtBy = (id: string): MemoryConversation[] =>
     [...conversations.values()].filter(({ importId }) => importId === id);
   const toRecord = ({ progress, answers, ...details }: MemoryImport): ImportRecord =>
     toImportRecord({
@@ -64,6 +79,13 @@ export function importCalls(archive: MemoryArchive): ImportCalls {
       };
       imports.set(started.id, started);
       return toRecord(started);
+    },
+
+    async listContentHashes(source) {
+      return [...imports.values()]
+        .filter(entry => entry.source === source && entry.progress.status === 'done')
+        .flatMap(({ id }) => broughtBy(id))
+        .map(({ externalId, contentHash }) => ({ externalId, contentHash }));
     },
 
     async uploadBatch(id, { batchId, conversationsJson }) {

@@ -58,7 +58,10 @@ export function createMemoryApi(auth?: AuthApi): ArchiveApi {
     listModels: async () => rankModels(all().map(toGroup)),
     getInsights: async timeZone => computeInsights(all(), checked(timeZoneSchema, timeZone, 400)),
 
-    getConversation: async id => toConversation(find(conversations, id, 'conversation')),
+    async getConversation(id) {
+      const { contentHash, ...stored } = find(conversations, id, 'conversation');
+      return toConversation(stored);
+    },
     async deleteConversation(id) {
       conversations.delete(find(conversations, id, 'conversation').id);
     },

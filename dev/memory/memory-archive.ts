@@ -13,9 +13,13 @@ export interface MemoryImport extends Pick<
   answers: Map<string, BatchResult>;
 }
 
+export interface MemoryConversation extends Stored {
+  contentHash: string;
+}
+
 /** One user's rows, by id and oldest first. */
 export interface MemoryArchive {
-  conversations: Map<string, Stored>;
+  conversations: Map<string, MemoryConversation>;
   imports: Map<string, MemoryImport>;
   keys: Map<string, ApiKey>;
 }

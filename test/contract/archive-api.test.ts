@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  hashConversation,
   LIMITS,
   UNKNOWN_MODEL,
   type ArchiveApi,
@@ -160,6 +161,32 @@ describe.each(IMPLEMENTATIONS)('$name', ({ createServices, getCode }) => {
       await importConversations(createConversations(1));
       await api.deleteImport(id);
       expect(await searchTitles()).toEqual(['Title id0']);
+    });
+  });
+
+  describe('content hashes', () => {
+    const conversation = createConversation('a');
+
+    async function importWithStatus(status: 'uploading' | 'done' | 'failed') {
+      const { id } = await importConversations([conversation], 'claude');
+      await api.updateImport(id, { status });
+    }
+
+    it('equal those that the app computes', async () => {
+      await importWithStatus('done');
+      expect(await api.listContentHashes('claude')).toEqual([
+        { externalId: 'a', contentHash: hashConversation(conversation) },
+      ]);
+    });
+
+    it('omit other sources', async () => {
+      await importWithStatus('done');
+      expect(await api.listContentHashes('chatgpt')).toEqual([]);
+    });
+
+    it.each(['uploading', 'failed'] as const)('omit an import with status %s', async status => {
+      await importWithStatus(status);
+      expect(await api.listContentHashes('claude')).toEqual([]);
     });
   });
 

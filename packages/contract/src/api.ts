@@ -1,10 +1,18 @@
 import type { Account } from './account';
 import type { User } from './auth';
 import type { Conversation } from './conversation';
-import type { Batch, BatchResult, ImportRecord, ImportUpdate, NewImport } from './imports';
+import type {
+  Batch,
+  BatchResult,
+  ContentHash,
+  ImportRecord,
+  ImportUpdate,
+  NewImport,
+} from './imports';
 import type { Insights, ModelCount } from './insights';
 import type { ApiKey, CreatedKey } from './keys';
 import type { SearchPage, SearchRequest } from './search';
+import type { Source } from './source';
 
 export interface ArchiveDownload {
   url: string;
@@ -26,6 +34,8 @@ export interface ArchiveApi {
   /** Newest first. */
   listImports(): Promise<ImportRecord[]>;
   createImport(newImport: NewImport): Promise<ImportRecord>;
+  /** Of the conversations that finished imports of `source` brought. */
+  listContentHashes(source: Source): Promise<ContentHash[]>;
   uploadBatch(importId: string, batch: Batch): Promise<BatchResult>;
   updateImport(importId: string, update: ImportUpdate): Promise<ImportRecord>;
   deleteImport(importId: string): Promise<void>;

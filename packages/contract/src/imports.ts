@@ -47,14 +47,19 @@ export const importUpdateSchema = z.object({
   status: importStatusSchema,
   error: z.string().max(2000).nullish(),
   /**
-   * The device's totals: conversations it took from the file, and blank ones among them that it
-   * didn't send. Any others that no batch stored count as failed, so the four counts add up to
-   * `read` even when a batch arrived and only its reply was lost.
+   * The device's totals: conversations it took from the file, and blank or unchanged ones among
+   * them that it didn't send. Any others that no batch stored count as failed, so the four counts
+   * add up to `read` even when a batch arrived and only its reply was lost.
    */
-  tally: z.object({ read: tallySchema, blank: tallySchema }).optional(),
+  tally: z.object({ read: tallySchema, skipped: tallySchema }).optional(),
   failures: z.array(importFailureSchema).max(LIMITS.importFailuresListed).optional(),
 });
 export type ImportUpdate = z.infer<typeof importUpdateSchema>;
+
+const contentHashSchema = z.object({ externalId: z.string(), contentHash: z.string() });
+export type ContentHash = z.infer<typeof contentHashSchema>;
+
+export const contentHashListSchema = z.object({ hashes: z.array(contentHashSchema) });
 
 export interface Batch {
   batchId: string;

@@ -4,6 +4,7 @@ export * from './archive-format';
 export * from './auth';
 export * from './conversation';
 export * from './errors';
+export * from './hash';
 export * from './imports';
 export * from './insights';
 export * from './iso-time';

@@ -34,7 +34,7 @@ export function sampleRequests(owner: Owner): SampleRequest[] {
     from: '2026-01-01',
     to: '2026-12-31',
   };
-  const report = { tally: { read: 2, blank: 0 }, failures: [{ title: 'One', reason: 'Broken' }] };
+  const report = { tally: { read: 2, skipped: 0 }, failures: [{ title: 'One', reason: 'Broken' }] };
   const by = (caller: SampleRequest['caller'], requests: Omit<SampleRequest, 'caller'>[]) =>
     requests.map(request => ({ ...request, caller }));
 
@@ -59,6 +59,7 @@ export function sampleRequests(owner: Owner): SampleRequest[] {
       { route: 'GET /insights', query: { tz: 'Europe/Zurich' } },
       { route: 'GET /conversations/:id', id: conversationId },
       { route: 'GET /imports' },
+      { route: 'GET /content-hashes', query: { source: 'gemini' } },
       { route: 'GET /keys' },
       { route: 'GET /account' },
       { route: 'GET /account/export' },

@@ -2,6 +2,7 @@ import {
   accountSchema,
   apiKeySchema,
   batchResultSchema,
+  contentHashListSchema,
   conversationSchema,
   createdKeySchema,
   exportLinkSchema,
@@ -43,7 +44,7 @@ export function createHttpServices(options: HttpOptions): { api: ArchiveApi; aut
     method: Call<T>['method'],
     path: string,
     reply: z.ZodType<T>,
-    rest?: Pick<Call<T>, 'body' | 'signal' | 'timeoutMs'>
+    rest?: Pick<Call<T>, 'body' | 'bodyJson' | 'signal' | 'timeoutMs'>
   ): Promise<T> => sendAsUser({ method, path, reply, ...rest });
 
   const api: ArchiveApi = {
@@ -60,6 +61,10 @@ export function createHttpServices(options: HttpOptions): { api: ArchiveApi; aut
 
     listImports: async () => (await call('GET', '/imports', importListSchema)).imports,
     createImport: body => call('POST', '/imports', importRecordSchema, { body }),
+    async listContentHashes(source) {
+      const path = withQuery('/content-hashes', { source });
+      return (await call('GET', path, contentHashListSchema, SLOW)).hashes;
+    },
     uploadBatch: (id, { batchId, conversationsJson }) =>
       call('POST', `${item('/imports', id)}/batches`, batchResultSchema, {
         bodyJson: `{"batchId":${JSON.stringify(batchId)},"conversations":${conversationsJson}}`,

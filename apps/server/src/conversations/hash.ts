@@ -1,19 +1,11 @@
 import { createHash } from 'node:crypto';
-import type { CleanMessage, Copy } from './copy';
+import type { CleanMessage } from './copy';
 
-// Hashes are stored, and some serve as ids, so what goes into them must never change.
-function hashOf(details: unknown[], messages: CleanMessage[]): string {
-  const hash = createHash('sha256').update(JSON.stringify(details));
+/** The id of a pushed conversation that has none. Ids are stored, so the input must never change. */
+export function hashMessages(messages: CleanMessage[]): string {
+  const hash = createHash('sha256');
   for (const { role, kind, model, createdAt, content } of messages) {
     hash.update(JSON.stringify([role, kind, model, createdAt, content.length])).update(content);
   }
   return hash.digest('base64url');
-}
-
-export function hashMessages(messages: CleanMessage[]): string {
-  return hashOf([], messages);
-}
-
-export function hashCopy({ title, model, createdAt, updatedAt, messages }: Copy): string {
-  return hashOf([title, model, createdAt, updatedAt], messages);
 }

@@ -1,10 +1,9 @@
-import type { Source, StoreOutcome } from '@aforesaid/contract';
+import { hashConversation, type Source, type StoreOutcome } from '@aforesaid/contract';
 import { v7 as newId } from 'uuid';
 import type { Transaction } from '../db/database';
 import { adoptConversations } from './adoption';
 import type { Copy } from './copy';
 import { lockGeminiBatch } from './gemini-locks';
-import { hashCopy } from './hash';
 import { lockNames } from './lock-names';
 import { planChanges } from './plan';
 import { findOverlapping } from './prompt-times';
@@ -64,7 +63,7 @@ async function readForUpdate(tx: Transaction, ids: string[]): Promise<Stored[]> 
 function withoutUnchanged(copies: Copy[], known: Known[]): Copy[] {
   const hashes = new Map(known.map(({ externalId, contentHash }) => [externalId, contentHash]));
   const isChanged = (copy: Copy): boolean =>
-    !hashes.has(copy.externalId) || hashes.get(copy.externalId) !== hashCopy(copy);
+    !hashes.has(copy.externalId) || hashes.get(copy.externalId) !== hashConversation(copy);
   const changed = new Set(copies.filter(isChanged).map(({ externalId }) => externalId));
   return copies.filter(({ externalId }) => changed.has(externalId));
 }
@@ -90,7 +89,7 @@ export async function storeCopies(
     ...conversation,
     id: held.get(conversation.externalId)?.id ?? newId(),
     importId: held.get(firstKnownAs)?.importId ?? to.importId,
-    contentHash: hashCopy(cause),
+    contentHash: hashConversation(cause),
   }));
   for (const { externalId, id } of rows) ids.set(externalId, id);
   const removed = plan.removals.flatMap(externalId => held.get(externalId)?.id ?? []);

@@ -14,7 +14,7 @@ export const NO_PROGRESS: Progress = {
   error: null,
   failures: [],
   arrived: { new: 0, updated: 0, skipped: 0, failed: 0 },
-  tally: { read: 0, blank: 0 },
+  tally: { read: 0, skipped: 0 },
 };
 
 const isOver = ({ status }: Pick<Progress, 'status'>): boolean =>
@@ -53,10 +53,10 @@ export function afterUpdate(progress: Progress, update: ImportUpdate): Progress 
   };
 }
 
-/** Adds what never arrived: blank conversations as skipped, and the rest as failed. */
+/** Adds what never arrived: what the device skipped, and the rest as failed. */
 export function toImportRecord(row: Omit<ImportRecord, 'counts'> & Progress): ImportRecord {
   const { arrived, tally, ...record } = row;
-  const skipped = arrived.skipped + tally.blank;
+  const skipped = arrived.skipped + tally.skipped;
   const unstored = tally.read - arrived.new - arrived.updated - skipped;
   return { ...record, counts: { ...arrived, skipped, failed: Math.max(arrived.failed, unstored) } };
 }

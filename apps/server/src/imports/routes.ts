@@ -1,15 +1,20 @@
 import {
   batchResultSchema,
+  contentHashListSchema,
   importListSchema,
   importRecordSchema,
   importUpdateSchema,
   LIMITS,
   newImportSchema,
+  sourceSchema,
 } from '@aforesaid/contract';
+import { compress } from 'hono/compress';
+import { z } from 'zod';
 import { idParams, jsonBody, jsonReply } from '../http/openapi';
 import { createRouter, userRoute, type Router } from '../http/router';
 import type { Services } from '../services';
 import { storeBatch } from './batches';
+import { listContentHashes } from './content-hashes';
 import { batchSchema, readBatch } from './read-batch';
 import { createImport, deleteImport, getImport, listImports, updateImport } from './store';
 
@@ -30,6 +35,15 @@ const create = userRoute({
   summary: 'Start an import',
   request: { body: jsonBody(newImportSchema) },
   responses: { 201: jsonReply(importRecordSchema, 'Sending the same id again changes nothing.') },
+});
+
+const listHashes = userRoute({
+  method: 'get',
+  path: '/content-hashes',
+  summary: "List the content hashes of a source's conversations",
+  middleware: [compress()],
+  request: { query: z.object({ source: sourceSchema }) },
+  responses: { 200: jsonReply(contentHashListSchema, 'Only those that finished imports brought.') },
 });
 
 const upload = userRoute(
@@ -80,6 +94,14 @@ export function importRoutes({ db }: Services): Router {
       return getImport(tx, newImport.id);
     });
     return c.json(record, 201);
+  });
+
+  router.openapi(listHashes, async c => {
+    const { source } = c.req.valid('query');
+    const hashes = await db.asUser(c.var.userId, tx => listContentHashes(tx, source), {
+      access: 'read',
+    });
+    return c.json({ hashes }, 200);
   });
 
   router.openapi(upload, async c => {

@@ -1,7 +1,6 @@
-import { deriveTitle, LIMITS, type MessageInput } from '@aforesaid/contract';
+import { deriveTitle, hashTexts, LIMITS, type MessageInput } from '@aforesaid/contract';
 import { cleanText } from '@aforesaid/text';
 import type { ReadOutcome } from '../export-plan';
-import { contentId } from './content-id';
 import { oneLine, trimBlock } from './markdown';
 
 /** What an adapter found. Anything may be blank or absent; times come from `toIsoTime`. */
@@ -35,8 +34,8 @@ export function tidyMessages(messages: MessageInput[]): MessageInput[] {
 }
 
 function externalIdOf(ownId: string, messages: MessageInput[]): string {
-  if (ownId.length > LIMITS.externalIdCharacters) return `hash:${contentId([ownId])}`;
-  return ownId || `hash:${contentId(messages.flatMap(({ role, content }) => [role, content]))}`;
+  if (ownId.length > LIMITS.externalIdCharacters) return `hash:${hashTexts([ownId])}`;
+  return ownId || `hash:${hashTexts(messages.flatMap(({ role, content }) => [role, content]))}`;
 }
 
 /** Drops blank messages and fills in what the export left out. No time is ever made up. */

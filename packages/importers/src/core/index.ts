@@ -1,5 +1,4 @@
 export * from './branch';
-export * from './content-id';
 export * from './conversation';
 export * from './conversations-json';
 export * from './damage';

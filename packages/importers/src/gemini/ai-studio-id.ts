@@ -1,4 +1,5 @@
-import { contentId, hasText, toMillis, type Fields } from '../core';
+import { hashTexts } from '@aforesaid/contract';
+import { hasText, toMillis, type Fields } from '../core';
 
 /** AI Studio's default names, which every copy or branch of one chat shares. */
 const COPY_NAME = /^Copy of /;
@@ -19,7 +20,7 @@ export function createAiStudioId(chunks: Fields[], name: string): string | undef
     const millis = toMillis(chunk.createTime);
     // Users often delete a thought chunk to shorten the context.
     if (millis !== undefined && hasText(chunk.text) && chunk.isThought !== true) {
-      return `ai-studio:${millis}-${contentId([name.normalize(), chunk.text])}`;
+      return `ai-studio:${millis}-${hashTexts([name.normalize(), chunk.text])}`;
     }
   }
   return undefined;

@@ -100,12 +100,12 @@ function importPart(
 ): Promise<ImportRecord> {
   const { api, journal, file, signal } = request;
   const importId = uuid();
-  const tally: Tally = { read: 0, blank: 0, failures: [] };
+  const tally: Tally = { read: 0, skipped: 0, failures: [] };
 
   const ending = (error: string | null, read: number): ImportUpdate => ({
     status: error === null ? 'done' : 'failed',
     error,
-    tally: { read, blank: tally.blank },
+    tally: { read, skipped: tally.skipped },
     failures: tally.failures,
   });
 

@@ -8,6 +8,7 @@ import {
 import { failure, IMPORT_BATCHES, inBatches, type ExportPart } from '@aforesaid/importers';
 import { v4 as uuid } from 'uuid';
 import { describeError } from '../../lib/describe-error';
+import { omitUnchanged } from './omit-unchanged';
 import { isPassing, withRetries } from './retries';
 
 const BATCHES_IN_FLIGHT = 3;
@@ -17,7 +18,8 @@ const LOST_IN_A_ROW = 6;
 /** What the device knows about an import so far. The server keeps the other counts. */
 export interface Tally {
   read: number;
-  blank: number;
+  /** Blank or unchanged, and so not uploaded. */
+  skipped: number;
   failures: ImportFailure[];
 }
 
@@ -58,12 +60,21 @@ export async function uploadPart(part: ExportPart, upload: Upload): Promise<void
     }
   }
 
+  /** Reports once per batch's worth, so that a run of unchanged conversations renders rarely. */
+  function countUnchanged(): void {
+    tally.skipped += 1;
+    tally.read += 1;
+    if (tally.skipped % LIMITS.batchConversations === 0 || tally.read === part.total) onProgress();
+  }
+
+  const storedHashes = await withRetries(() => api.listContentHashes(part.source), signal);
+  const outcomes = omitUnchanged(part.read(), storedHashes, countUnchanged);
   try {
-    for await (const step of inBatches(part.read(), IMPORT_BATCHES)) {
+    for await (const step of inBatches(outcomes, IMPORT_BATCHES)) {
       if (inFlight.size === BATCHES_IN_FLIGHT) await Promise.race(inFlight);
       if (fatal || signal?.aborted) break;
 
-      if (step.type === 'blank') tally.blank += 1;
+      if (step.type === 'blank') tally.skipped += 1;
       else if (step.type === 'failed') listFailure(step.title, step.reason);
       else {
         const sending: Promise<void> = send(step.conversations, step.conversationsJson).finally(

@@ -233,6 +233,17 @@ describe('Gemini exports with and without chat links', () => {
     expect(await listExternalIds()).toEqual(['a', 'b']);
   });
 
+  it('leave only the linked chats when concurrent batches replace one time group', async () => {
+    await client.runImport(grouped, gemini);
+    await Promise.all(linked.map(chat => client.runImport([chat], gemini)));
+    expect(await listExternalIds()).toEqual(['a', 'b']);
+  });
+
+  it('leave only the linked chats when both are imported concurrently', async () => {
+    await Promise.all([grouped, linked].map(batch => client.runImport(batch, gemini)));
+    expect(await listExternalIds()).toEqual(['a', 'b']);
+  });
+
   it('keep the replaced turns when the linked import is deleted', async () => {
     await client.runImport(grouped, gemini);
     await deleteImport((await client.runImport(linked, gemini)).id);
@@ -241,11 +252,11 @@ describe('Gemini exports with and without chat links', () => {
 });
 
 describe('an import record', () => {
-  it('counts blank conversations as skipped and undelivered ones as failed', async () => {
+  it('adds the conversations that the device skipped, and counts undelivered ones as failed', async () => {
     const importId = await client.startImport();
     await client.uploadBatch(importId, createConversations(3));
 
-    const update = { status: 'done', tally: { read: 10, blank: 2 } };
+    const update = { status: 'done', tally: { read: 10, skipped: 2 } };
     const { counts } = await client.fetchJson('PATCH', `/imports/${importId}`, update);
 
     expect(counts).toEqual({ new: 3, updated: 0, skipped: 2, failed: 5 });

@@ -1,5 +1,5 @@
-import { TIME_GROUP_ID_PREFIX } from '@aforesaid/contract';
-import { contentId, forEachPaced, type Pace } from '../../core';
+import { hashTexts, TIME_GROUP_ID_PREFIX } from '@aforesaid/contract';
+import { forEachPaced, type Pace } from '../../core';
 import type { ActivityRecord } from './activity-record';
 import type { Canvas, Turn } from './classify-records';
 
@@ -14,8 +14,8 @@ function addTo<Item>(groups: Map<string, Item[]>, id: string, item: Item): void 
 /** Stored ids are made of this, so it must never change. */
 function recordId({ second, writtenDate }: ActivityRecord, text: string): string {
   return second === null
-    ? `undated-${contentId([writtenDate, text])}`
-    : `${second}-${contentId([text])}`;
+    ? `undated-${hashTexts([writtenDate, text])}`
+    : `${second}-${hashTexts([text])}`;
 }
 
 /** Sorts oldest first. File order breaks ties and positions a turn that has no valid date. */

@@ -1,10 +1,11 @@
-import { contentId, oneLine, type Pace } from '../../core';
+import { hashTexts } from '@aforesaid/contract';
+import { oneLine, type Pace } from '../../core';
 import type { ActivityRecord } from './activity-record';
 
 /** Uses only the title's first line, because in HTML a Canvas document is part of the title. */
 function getRecordKey({ second, chatIds, title }: ActivityRecord): string {
   const [firstLine = ''] = title.trim().split('\n', 1);
-  return `${second} ${chatIds.join()} ${contentId([oneLine(firstLine)])}`;
+  return `${second} ${chatIds.join()} ${hashTexts([oneLine(firstLine)])}`;
 }
 
 /**

@@ -170,3 +170,49 @@ describe('the journal', () => {
     expect(statuses).toEqual({ [here]: 'failed', [elsewhere]: 'parsing' });
   });
 });
+
+describe('a re-import', () => {
+  const createVersion = (answer: string) =>
+    buildChatGptRecord({ id: 'edited', title: 'Edited', turns: ['Q', answer] });
+
+  async function setUpWithImport(records: unknown[]) {
+    const context = setUp();
+    await context.run(records);
+    const uploadBatch = vi.spyOn(context.api, 'uploadBatch');
+    const listUploaded = () =>
+      uploadBatch.mock.calls.flatMap(([, batch]) => JSON.parse(batch.conversationsJson));
+    return { ...context, listUploaded };
+  }
+
+  it('uploads only new and changed conversations', async () => {
+    const { run, listUploaded } = await setUpWithImport([...chats(2), createVersion('A')]);
+    await run([...chats(3), createVersion('B')]);
+    expect(listUploaded()).toMatchObject([{ title: 'Chat 2' }, { title: 'Edited' }]);
+  });
+
+  it('counts the conversations that it does not upload as skipped', async () => {
+    const { run } = await setUpWithImport([...chats(2), createVersion('A')]);
+    const { records } = await run([...chats(3), createVersion('B')]);
+    expect(records[0].counts).toEqual({ new: 1, updated: 1, skipped: 2, failed: 0 });
+  });
+
+  it('reports progress once for every 50 unchanged conversations', async () => {
+    const { run } = await setUpWithImport(chats(120));
+    const onProgress = vi.fn();
+    await run(chats(120), { onProgress });
+    expect(onProgress.mock.calls.map(([{ parsed }]) => parsed)).toEqual([0, 50, 100, 120]);
+  });
+
+  it('ends with the last version of a conversation that the file holds twice', async () => {
+    const { run, server } = await setUpWithImport([createVersion('last')]);
+    await run([createVersion('first'), createVersion('last')]);
+    expect((await server.search({ q: 'last' })).total).toBe(1);
+  });
+
+  it('brings back a deleted conversation', async () => {
+    const { run, server } = await setUpWithImport(chats(1));
+    const [{ conversationId }] = (await server.search({})).results;
+    await server.deleteConversation(conversationId);
+    expect((await run(chats(1))).records[0].counts.new).toBe(1);
+  });
+});
