@@ -1,6 +1,12 @@
 import { forEachPaced, type Pace } from '../../core';
 import type { ActivityRecord } from './activity-record';
-import { isLabelledEvent, labelledCanvas, labelledPrompt, learnLabel } from './labels';
+import {
+  isLabelledEvent,
+  labelledCanvas,
+  labelledPrompt,
+  learnLabel,
+  normalizeUnknownLabel,
+} from './labels';
 
 export interface Turn {
   record: ActivityRecord;
@@ -59,14 +65,14 @@ export async function classifyRecords(
     const title = record.title.trim();
     const prompt = labelledPrompt(title);
     if (prompt !== undefined || hasTurnContent(record)) {
-      turns.push({ record, prompt: prompt ?? title });
+      turns.push({ record, prompt: prompt ?? normalizeUnknownLabel(title) });
       return;
     }
     if (isLabelledEvent(title)) return;
 
     const canvas = asCanvas(record);
     const isUnansweredPrompt = hasInferredLabel(title) && !(canvas && title.includes('Canvas'));
-    if (isUnansweredPrompt) turns.push({ record, prompt: title });
+    if (isUnansweredPrompt) turns.push({ record, prompt: normalizeUnknownLabel(title) });
     else if (canvas) canvases.push(canvas);
   });
   return { turns, canvases };

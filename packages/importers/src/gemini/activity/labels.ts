@@ -39,6 +39,13 @@ export function labelledPrompt(title: string): string | undefined {
   return start || end ? title.slice(start.length, title.length - end.length).trim() : undefined;
 }
 
+/** HTML has a no-break space beside a label where JSON has a space, and ids must not differ. */
+export function normalizeUnknownLabel(title: string): string {
+  return title.replace(/\u00a0/g, (space, index: number) =>
+    index < LONGEST_LABEL || index >= title.length - LONGEST_LABEL ? ' ' : space
+  );
+}
+
 export function labelledCanvas(title: string): string | undefined {
   return CANVAS_OPENING.test(title) ? title.replace(CANVAS_OPENING, '').trim() : undefined;
 }

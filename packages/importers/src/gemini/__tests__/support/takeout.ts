@@ -80,7 +80,7 @@ function serializeCell(record: Activity, date: string): string {
       ? escapeHtml(name).replace(/^(- {2})?(.*)/, `$1<a href="${url}">$2</a>`)
       : escapeHtml(name).replaceAll('\n', '<br>')
   );
-  const title = escapeHtml(record.title).replace(/^Prompted /, 'Prompted\u00a0');
+  const title = escapeHtml(record.title).replace(/^(Prompted|\w+:) /, '$1\u00a0');
   const lines = [title, ...subtitles, date, ...(record.answers ?? [])];
   const preview = record.imageFile
     ? `<img src="${encodeURI(record.imageFile)}" class="image-preview">`
