@@ -1,9 +1,9 @@
 import type { ExportFile } from '../export-file';
 import type { Fields } from './fields';
-import { filesNamed, readStart } from './files';
+import { detectSyntax, filesNamed, readStart } from './files';
 import type { OpenedExport } from './importer';
 import { checkInnerZips, checkSize } from './limits';
-import { holdsRecords, startsLikeJson } from './records';
+import { holdsRecords } from './records';
 
 // The whole name must match: `shared_conversations.json` lies beside these and holds no chats.
 const CONVERSATIONS_JSON = /^conversations(-\d+)?\.jsonl?$/i;
@@ -44,5 +44,6 @@ export async function adviseIfNoRecords(opened: OpenedExport): Promise<string | 
   if (!file) return undefined;
   const start = await readStart(file, 64);
   if (/^\s*\[\s*\]\s*$/.test(start)) return 'It holds no conversations.';
-  return opened.isZip || startsLikeJson(start) ? undefined : 'It is neither a .zip nor plain JSON.';
+  if (opened.isZip || (await detectSyntax(file)) === 'json') return undefined;
+  return 'It is neither a .zip nor plain JSON.';
 }

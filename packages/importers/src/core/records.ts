@@ -4,7 +4,7 @@ import type { ExportFile } from '../export-file';
 import type { ReadOutcome } from '../export-plan';
 import { DamagedExport, unlessDamaged } from './damage';
 import { asFields, firstText, isFields, type Fields } from './fields';
-import { readStart } from './files';
+import { detectSyntax } from './files';
 import type { JsonElement } from './json-element';
 import { splitJson } from './json-splitter';
 
@@ -19,10 +19,6 @@ export function failure(title: string, reason: string): Failure {
   return { type: 'failed', title: cleanText(shortenTitle(title)) || 'Untitled', reason };
 }
 
-export function startsLikeJson(start: string): boolean {
-  return /^\s*([[{]|$)/.test(start);
-}
-
 /**
  * Whether one of the file's first records passes `test`; false too for a file that isn't JSON.
  * Rejects with `DamagedExport` for JSON that is too broken to tell.
@@ -31,7 +27,7 @@ export async function holdsRecords(
   file: ExportFile,
   test: (record: Fields) => boolean
 ): Promise<boolean> {
-  if (!startsLikeJson(await readStart(file, 64))) return false;
+  if ((await detectSyntax(file)) !== 'json') return false;
   const faults: string[] = [];
   let sampled = 0;
   for await (const element of splitJson(file.readText())) {

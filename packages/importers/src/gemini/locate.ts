@@ -1,8 +1,8 @@
 import {
   baseName,
+  detectSyntax,
   filesNamed,
   holdsRecords,
-  readStart,
   unlessDamaged,
   type Fields,
   type OpenedExport,
@@ -30,7 +30,7 @@ const SERVICE_EXPORT_PATH =
   /(^|\/)(takeout|conversations|users?|aforesaid)(\b[^/]*\/|(-\w+)?\.json$)|(\/|__)[^/]*\.zip$/i;
 
 export async function isPage(file: ExportFile): Promise<boolean> {
-  return /^\s*</.test(await readStart(file, 64));
+  return (await detectSyntax(file)) === 'html';
 }
 
 function isGeminiRecord(record: Fields): boolean {
