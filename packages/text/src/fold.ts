@@ -39,9 +39,13 @@ const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 /** Latin, Cyrillic and Hebrew words in which folding changes nothing but the case. */
 const UNACCENTED_WORD = /^[a-zA-Z\dа-ик-яА-ИК-Я\u05d0-\u05ea]*$/;
 
-/** The one spelling that stands for a word in every case, width and accentuation. */
-export function fold(word: string): string {
-  if (UNACCENTED_WORD.test(word)) return word.toLowerCase();
+const MAX_CACHE_SIZE = 5000;
+/** Longer words rarely repeat, and in V8 a longer substring would retain its whole message. */
+const MAX_CACHED_WORD_LENGTH = 12;
+
+const foldedByWord = new Map<string, string>();
+
+function computeFolded(word: string): string {
   return word
     .normalize('NFKD')
     .toLowerCase()
@@ -49,4 +53,16 @@ export function fold(word: string): string {
     .replace(NOT_OF_A_WORD, '')
     .replace(ARABIC_DIGITS, digit => String(digit.charCodeAt(0) & 0xf))
     .replace(SPECIAL_LETTERS, letter => PLAIN_LETTERS[letter] ?? letter);
+}
+
+/** The one spelling that stands for a word in every case, width and accentuation. */
+export function fold(word: string): string {
+  if (UNACCENTED_WORD.test(word)) return word.toLowerCase();
+  const cached = foldedByWord.get(word);
+  if (cached !== undefined) return cached;
+
+  const folded = computeFolded(word);
+  if (foldedByWord.size === MAX_CACHE_SIZE) foldedByWord.clear();
+  if (word.length <= MAX_CACHED_WORD_LENGTH) foldedByWord.set(word, folded);
+  return folded;
 }

@@ -16,3 +16,10 @@ it('orders words by code point, as PostgreSQL does', () => {
     .sort((a, b) => table.compareWords(table.internWord(a), table.internWord(b)));
   expect(sorted).toEqual(expected);
 });
+
+it('gives sort keys that never contradict the order of the words', () => {
+  const table = new WordTable();
+  const sortedWords = ['a', 'ab', 'abcd', 'abce', 'abcz', 'b', 'é', '﨑', '𠮷'];
+  const keys = sortedWords.map(word => table.getSortKey(table.internWord(word)));
+  expect(keys).toEqual(keys.toSorted((a, b) => a - b));
+});

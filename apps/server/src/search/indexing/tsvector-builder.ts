@@ -14,6 +14,13 @@ interface Token {
   position: number;
 }
 
+/** Like `writeUInt16BE`, without its argument validation. */
+function writeUint16(buffer: Buffer, value: number, offset: number): number {
+  buffer[offset] = value >>> 8;
+  buffer[offset + 1] = value;
+  return offset + UINT16_BYTES;
+}
+
 /**
  * Builds tsvectors in PostgreSQL's binary format, which costs both sides far less than a literal:
  * the word count, then for each word its NUL-terminated text, position count and positions.
@@ -56,12 +63,12 @@ export class TsvectorBuilder {
     for (const word of this.distinctWords) {
       offset = this.table.copyWord(word.id, buffer, offset);
       buffer[offset++] = 0;
-      word.positionOffset = buffer.writeUInt16BE(word.positionCount, offset);
+      word.positionOffset = writeUint16(buffer, word.positionCount, offset);
       offset = word.positionOffset + UINT16_BYTES * word.positionCount;
       word.positionCount = 0;
     }
     this.forEachToken((word, position) => {
-      word.positionOffset = buffer.writeUInt16BE(position, word.positionOffset);
+      word.positionOffset = writeUint16(buffer, position, word.positionOffset);
     });
 
     this.isFull = false;

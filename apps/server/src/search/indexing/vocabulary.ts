@@ -7,6 +7,7 @@ import { WordTable } from './word-table';
 export interface Word {
   /** Its id in the segment's `WordTable`. */
   id: number;
+  sortKey: number;
   shard: number;
   successorMask: number;
   initialEntry: Word | undefined;
@@ -49,16 +50,23 @@ export class Vocabulary {
       this.currentWords.push(word);
     }
 
-    this.countOccurrence(word);
-    this.countOccurrence((word.initialEntry ??= this.internInitialEntry(text)));
+    word.initialEntry ??= this.internInitialEntry(text);
+    this.countOccurrences(word, 1);
     for (const previous of this.previousWords) previous.successorFilter |= word.successorMask;
     return word;
   }
 
   endText(): void {
+    for (const { initialEntry, occurrences } of this.textWords) {
+      // This appends the initial entries, which have none of their own, to `textWords`.
+      if (initialEntry) this.countOccurrences(initialEntry, occurrences);
+    }
+    const wordCount = this.position + 1;
+    const singleImpact = computeImpact(1, wordCount);
     for (const word of this.textWords) {
       const gap = this.textIndex - word.lastTextIndex;
-      const impact = computeImpact(word.occurrences, this.position + 1);
+      const impact =
+        word.occurrences === 1 ? singleImpact : computeImpact(word.occurrences, wordCount);
       this.postings.append(word.id, { gap, impact, successorFilter: word.successorFilter });
       word.byteLength += getPostingByteLength(gap);
       word.lastTextIndex = this.textIndex;
@@ -71,8 +79,9 @@ export class Vocabulary {
     this.position = -1;
   }
 
-  private countOccurrence(word: Word): void {
-    if (word.occurrences++ === 0) this.textWords.push(word);
+  private countOccurrences(word: Word, count: number): void {
+    if (word.occurrences === 0) this.textWords.push(word);
+    word.occurrences += count;
   }
 
   private internInitialEntry(text: string): Word {
@@ -90,6 +99,7 @@ export class Vocabulary {
   private createWord(id: number, text: string): Word {
     const word: Word = {
       id,
+      sortKey: this.table.getSortKey(id),
       shard: getShard(text),
       successorMask: getSuccessorMask({ text, prefix: false }),
       initialEntry: undefined,

@@ -50,6 +50,17 @@ export class WordTable {
     return this.compareToRange(id, this.getStart(otherId), this.getStart(otherId + 1));
   }
 
+  /** The word's first 30 bits, which decide most comparisons without `compareWords`. */
+  getSortKey(id: number): number {
+    const start = this.getStart(id);
+    const byteLength = this.getByteLength(id);
+    let key = 0;
+    for (let index = 0; index < 4; index++) {
+      key = (key << 8) | (index < byteLength ? (this.bytes[start + index] ?? 0) : 0);
+    }
+    return key >>> 2;
+  }
+
   private getStart(id: number): number {
     return this.starts[id] ?? 0;
   }
@@ -68,15 +79,17 @@ export class WordTable {
 
   /** Returns the offset after `text`. For short ASCII text, a loop is faster than `Buffer.write`. */
   private writeText(text: string, offset: number): number {
-    const maxEnd = offset + MAX_BYTES_PER_CODE_UNIT * text.length;
+    const { length } = text;
+    const maxEnd = offset + MAX_BYTES_PER_CODE_UNIT * length;
     if (maxEnd > this.bytes.length) this.bytes = Buffer.concat([this.bytes], 2 * maxEnd);
     const { bytes } = this;
-    for (let index = 0; index < text.length; index++) {
-      const code = text.charCodeAt(index);
+    for (let index = 0; index < length; index++) {
+      // Tokens have many string representations in V8, which makes `text.charCodeAt` a slow lookup.
+      const code = String.prototype.charCodeAt.call(text, index);
       if (code > 0x7f) return offset + bytes.write(text, offset);
       bytes[offset + index] = code;
     }
-    return offset + text.length;
+    return offset + length;
   }
 
   /** The slot of the word that equals this range of `bytes`, or else the empty slot for it. */
