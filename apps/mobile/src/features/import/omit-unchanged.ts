@@ -1,27 +1,65 @@
 import { hashConversation, type ContentHash, type ConversationInput } from '@aforesaid/contract';
-import type { ReadOutcome } from '@aforesaid/importers';
+import type { ExportPart, ReadOutcome } from '@aforesaid/importers';
+
+interface OmitOptions {
+  listStoredHashes(): Promise<ContentHash[]>;
+  /** Called with 1 for each omitted conversation, and with -1 if it is yielded after all. */
+  onOmittedCountChange(delta: 1 | -1): void;
+}
+
+async function fetchHashesById(options: OmitOptions): Promise<Map<string, string>> {
+  const hashes = await options.listStoredHashes();
+  return new Map(hashes.map(({ externalId, contentHash }) => [externalId, contentHash]));
+}
 
 /**
- * Omits the conversations that the server would skip as unchanged, and calls `onOmit` for each.
- * A newer export is mostly such conversations, and uploading is a phone's slowest step.
+ * The user may delete an earlier import while this one runs. This reads `part` again for the
+ * omitted conversations that are no longer stored.
+ */
+async function* readDeleted(
+  part: ExportPart,
+  omittedIdsByIndex: Map<number, string>,
+  options: OmitOptions
+): AsyncGenerator<ReadOutcome> {
+  const hashesById = await fetchHashesById(options);
+  const isDeleted = (id: string | undefined): boolean => id !== undefined && !hashesById.has(id);
+  if (![...omittedIdsByIndex.values()].some(isDeleted)) return;
+
+  let index = 0;
+  for await (const outcome of part.read()) {
+    if (!isDeleted(omittedIdsByIndex.get(index++))) continue;
+    options.onOmittedCountChange(-1);
+    yield outcome;
+  }
+}
+
+/**
+ * Reads `part` without the conversations that the server would skip as unchanged. A newer export
+ * is mostly such conversations, and uploading is a phone's slowest step.
  */
 export async function* omitUnchanged(
-  outcomes: AsyncIterable<ReadOutcome>,
-  storedHashes: ContentHash[],
-  onOmit: () => void
+  part: ExportPart,
+  options: OmitOptions
 ): AsyncGenerator<ReadOutcome> {
-  const hashById = new Map(storedHashes.map(stored => [stored.externalId, stored.contentHash]));
+  const hashesById = await fetchHashesById(options);
+  const isUnchanged = (conversation: ConversationInput): boolean =>
+    hashesById.has(conversation.externalId) &&
+    hashesById.get(conversation.externalId) === hashConversation(conversation);
 
-  function checkUnchanged(conversation: ConversationInput): boolean {
-    const storedHash = hashById.get(conversation.externalId);
-    if (storedHash && storedHash === hashConversation(conversation)) return true;
-    // This upload outdates the stored hash for any later record with the same id.
-    hashById.delete(conversation.externalId);
-    return false;
+  const omittedIdsByIndex = new Map<number, string>();
+  let index = 0;
+  for await (const outcome of part.read()) {
+    if (outcome.type !== 'conversation') {
+      yield outcome;
+    } else if (isUnchanged(outcome.conversation)) {
+      omittedIdsByIndex.set(index, outcome.conversation.externalId);
+      options.onOmittedCountChange(1);
+    } else {
+      // This upload outdates the stored hash for any later record with the same id.
+      hashesById.delete(outcome.conversation.externalId);
+      yield outcome;
+    }
+    index++;
   }
-
-  for await (const outcome of outcomes) {
-    if (outcome.type === 'conversation' && checkUnchanged(outcome.conversation)) onOmit();
-    else yield outcome;
-  }
+  if (omittedIdsByIndex.size > 0) yield* readDeleted(part, omittedIdsByIndex, options);
 }

@@ -61,14 +61,16 @@ export async function uploadPart(part: ExportPart, upload: Upload): Promise<void
   }
 
   /** Reports once per batch's worth, so that a run of unchanged conversations renders rarely. */
-  function countUnchanged(): void {
-    tally.skipped += 1;
-    tally.read += 1;
+  function countUnchanged(delta: number): void {
+    tally.skipped += delta;
+    tally.read += delta;
     if (tally.skipped % LIMITS.batchConversations === 0 || tally.read === part.total) onProgress();
   }
 
-  const storedHashes = await withRetries(() => api.listContentHashes(part.source), signal);
-  const outcomes = omitUnchanged(part.read(), storedHashes, countUnchanged);
+  const outcomes = omitUnchanged(part, {
+    listStoredHashes: () => withRetries(() => api.listContentHashes(part.source), signal),
+    onOmittedCountChange: countUnchanged,
+  });
   try {
     for await (const step of inBatches(outcomes, IMPORT_BATCHES)) {
       if (inFlight.size === BATCHES_IN_FLIGHT) await Promise.race(inFlight);

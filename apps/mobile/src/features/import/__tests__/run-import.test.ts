@@ -209,6 +209,20 @@ describe('a re-import', () => {
     expect((await server.search({ q: 'last' })).total).toBe(1);
   });
 
+  it('uploads everything if the earlier import is deleted while it runs', async () => {
+    const { run, api, server } = await setUpWithImport(chats(3));
+    const [earlierImport] = await server.listImports();
+    vi.spyOn(api, 'listContentHashes').mockImplementationOnce(async source => {
+      const hashes = await server.listContentHashes(source);
+      await server.deleteImport(earlierImport.id);
+      return hashes;
+    });
+
+    const { records } = await run(chats(3));
+
+    expect(records[0].counts).toEqual({ new: 3, updated: 0, skipped: 0, failed: 0 });
+  });
+
   it('brings back a deleted conversation', async () => {
     const { run, server } = await setUpWithImport(chats(1));
     const [{ conversationId }] = (await server.search({})).results;
