@@ -36,19 +36,25 @@ function readBlock(block: Fields): [Run['sort'], string] {
 function toRuns(blocks: Fields[]): Run[] {
   const runs: Run[] = [];
   let isPreviousCited = false;
+  let isAfterDroppedBlock = false;
   for (const block of blocks) {
     const [sort, text] = readBlock(block);
     const citations = asFieldsList(block.citations);
     const isCited = citations.length > 0;
     let run = runs.at(-1);
-    if ((!text && !isCited) || (run?.sort !== sort && !hasText(text))) continue;
+    if ((!text && !isCited) || (run?.sort !== sort && !hasText(text))) {
+      isAfterDroppedBlock ||= sort !== 'text';
+      continue;
+    }
     if (run?.sort !== sort || (sort === 'tool' && block.type === 'tool_use')) {
       run = { sort, parts: [], citations: [] };
       runs.push(run);
     }
-    if (text) run.parts.push({ text, isAtCitationBoundary: isCited || isPreviousCited });
+    const isAtCitationBoundary = (isCited || isPreviousCited) && !isAfterDroppedBlock;
+    if (text) run.parts.push({ text, isAtCitationBoundary });
     for (const citation of citations) run.citations.push(citation);
     isPreviousCited = isCited;
+    isAfterDroppedBlock = false;
   }
   return runs;
 }

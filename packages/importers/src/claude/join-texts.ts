@@ -7,7 +7,8 @@ export interface TextPart {
 function continuesParagraph(previous: string, { text, isAtCitationBoundary }: TextPart): boolean {
   const lastCharacter = previous.slice(-1);
   if (/[\s(“，、（「]/.test(lastCharacter) || /^[\s.,;:!?)”。，、]/.test(text)) return true;
-  const startsParagraph = /[.!?]/.test(lastCharacter) && /^(?:\p{Lu}|#+ |- )/u.test(text);
+  const startsSentence = /[.!?]/.test(lastCharacter) && /^(?:\p{Lu}|- )/u.test(text);
+  const startsParagraph = startsSentence || /^#+ /.test(text);
   return isAtCitationBoundary && !startsParagraph;
 }
 

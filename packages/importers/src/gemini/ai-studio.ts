@@ -79,7 +79,8 @@ function splitChunk(chunk: Fields): Fields[] {
     const text = (continuesText ? asText(chunks.pop()?.text) : '') + asText(part.text);
     chunks.push({ ...part, role, createTime, isThought, text });
   }
-  const isTextInParts = parts.some(part => hasText(part.text));
+  const hasAnswerPart = parts.some(part => !part.thought && hasText(part.text));
+  const isTextInParts = hasAnswerPart || chunk.text === textOf({ parts });
   return [...chunks, { ...chunk, text: isTextInParts ? '' : chunk.text, parts: [] }];
 }
 

@@ -13,6 +13,8 @@ describe('code without a fence', () => {
     'Render <Button onClick={save}>Save</Button> last.',
     'Wrap it in <box gap={3}> to add space.',
     '<box gap={3}> adds space.',
+    '- <Slider/> picks a value',
+    '| <Input/> | Text |',
     'Write <row gap={2}>Hi</row> in the view.',
     'function App() {\n  return (\n    <box gap={1}>\n      <text>Hi</text>\n    </box>\n  );\n}',
     'const label = <text size="sm">Hi</text>;',

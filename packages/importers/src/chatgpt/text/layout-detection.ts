@@ -63,14 +63,19 @@ function isCertainMarkup(element: LayoutElement): boolean {
   return hasSignature(element) || (tag.source === '<box>' && hasOnlyComponents(element));
 }
 
+/** An empty tag without attributes after a bullet or in a table cell is that line's topic. */
+function isListedName({ tag, precedingText }: LayoutElement): boolean {
+  const linePrefix = precedingText.slice(precedingText.lastIndexOf('\n') + 1);
+  return /^<\w+ ?\/>$/.test(tag.source) && /\S/.test(linePrefix);
+}
+
 /** Whether `element` is markup, given that the same answer has certain markup. */
 function isLikelyMarkup(element: LayoutElement): boolean {
   const { tag } = element;
   const isDiagram = tag.name === 'svg' && tag.type === 'open' && !tag.attributes.has('xmlns');
   const isPlainHtml = isHtmlTag(tag) && tag.expressions.size === 0 && !isDiagram;
-  return (
-    !isPlainHtml && !isMention(element) && !isSourceCode(element) && hasOnlyComponents(element)
-  );
+  if (isPlainHtml || isMention(element) || isListedName(element)) return false;
+  return !isSourceCode(element) && hasOnlyComponents(element);
 }
 
 /** Inside a component, an unknown tag that starts a line is taken for a newer component. */

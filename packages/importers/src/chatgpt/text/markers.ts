@@ -8,10 +8,11 @@ const FIELD_SEPARATOR = '\ue202';
 
 const FIELD_FORMS = [
   /(?:\ue202(?:turn\d\w+|L\d+-L\d+))+(?![,:#-]?\w|\ue202|[!-~]{1,8}\ue201)/, // references, closed or not
+  /(?<=entity)\ue202\["[^"\n]*"(?:, ?(?:"[^"\n]*"|\d+))*(?:\]|(?<!\\")(?=\s+[^\s"\],]))/, // an entity, closed or not
   /\ue202[[{][^\ue200\ue201]*(?=\ue201)/, // JSON, which can span lines
   /(?:\ue202[^\ue200\ue201\n]*)?(?=\ue201)/, // plain fields, or none
   /\ue202[\w\ue202]*(?![\s\S])/, // plain fields at the end of a stopped answer
-  /\ue202\[[^\ue200\]\n]*\]/, // an entity that the model didn't close
+  /\ue202\[[^\ue200\]\n]*\]/, // a list that the model didn't close
   /\ue202[[{][^\ue200\n]*(?![\s\S])/, // JSON at the end of a stopped answer
 ];
 const MARKER = new RegExp(

@@ -101,9 +101,15 @@ describe('citations', () => {
     ]);
   });
 
-  it('separates a new paragraph from a cited sentence', () => {
-    expect(shown(buildCitedText('It is hot.'), text('## Next'))).toEqual([
-      ['assistant', `It is hot.\n\n## Next${SOURCES}`],
+  it.each(['It is hot.', '很热。', 'Hot'])('separates a heading from the cited %j', cited => {
+    expect(shown(buildCitedText(cited), text('## Next'))).toEqual([
+      ['assistant', `${cited}\n\n## Next${SOURCES}`],
+    ]);
+  });
+
+  it('separates cited text from the text before an empty tool call', () => {
+    expect(shown(text('Results:'), use('web_search', {}), buildCitedText('Hot'))).toEqual([
+      ['assistant', `Results:\n\nHot${SOURCES}`],
     ]);
   });
 

@@ -79,6 +79,14 @@ it('keeps the order of thoughts, text and code runs within one chunk', async () 
   ]);
 });
 
+it('keeps an answer whose parts hold only the thoughts', async () => {
+  const chunk = { role: 'model', text: 'Answer', parts: [{ text: 'Hmm', thought: true }] };
+  expect((await readChat([chunk])).messages).toEqual([
+    { role: 'assistant', kind: 'reasoning', content: 'Hmm' },
+    { role: 'assistant', content: 'Answer' },
+  ]);
+});
+
 describe('externalId', () => {
   const buildChunk = (role: string, text: string, minute: number) => ({
     role,
