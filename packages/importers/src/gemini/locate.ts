@@ -27,7 +27,7 @@ const GEMINI_DIRECTORY = /(gemini|\bbard\b|ai ?studio)[^/]*\//i;
 const UPLOAD_NAME = /-[\da-f]{16}(\.\w+)?$/;
 /** A zip as some service made it, where files that aren't ours can hold account details. */
 const SERVICE_EXPORT_PATH =
-  /(^|\/)(takeout|conversations|users?|aforesaid)(\b[^/]*\/|(-\w+)?\.json$)|(\/|__)[^/]*\.zip$/i;
+  /(^|\/)(takeout|conversations|users?|aforesaid)(\b[^/]*\/|(-\w+)?( ?\(\d+\))?\.(jsonl?|zip)$)|(\/|__)[^/]*\.zip$/i;
 
 export async function isPage(file: ExportFile): Promise<boolean> {
   return (await detectSyntax(file)) === 'html';
