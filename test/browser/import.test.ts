@@ -138,3 +138,27 @@ test('a downloaded archive restores a deleted account', async ({ product }) => {
   await openTab(page, 'Search');
   await expect.poll(() => readResultTitles(page)).toEqual(['Kilns', 'Glazes']);
 });
+
+const createLargeZip = () =>
+  claudeZip([{ title: 'Large', turns: ['Q', 'kiln glaze '.repeat(200_000)] }]);
+
+test('a large zip entry is unpacked on a worker', async ({ product }) => {
+  const page = await product.open({ user: await product.createUser(), path: '/app/import' });
+  const workerStart = page.waitForEvent('worker');
+
+  await pickFile(page, 'Import from Claude', await createLargeZip());
+
+  await expect.poll(() => getCard(page, 'Claude').innerText()).toContain('1 new');
+  expect((await workerStart).url()).toContain('zip-web-worker');
+});
+
+test('a large zip entry with a wrong checksum is refused', async ({ product }) => {
+  const page = await product.open({ user: await product.createUser(), path: '/app/import' });
+  const zip = await createLargeZip();
+  // In the zip's directory, an entry's CRC-32 starts 30 bytes before its name.
+  zip.buffer[zip.buffer.lastIndexOf('conversations.json') - 30] ^= 1;
+
+  await pickFile(page, 'Import from Claude', zip);
+
+  await expect.poll(() => getCard(page, 'Claude').innerText()).toContain('It may be damaged');
+});
