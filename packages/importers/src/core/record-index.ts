@@ -4,6 +4,7 @@ import type { JsonElement, JsonSpan } from './json-element';
 import { readJsonSpans } from './json-spans';
 import { splitJson } from './json-splitter';
 import { checkCount } from './limits';
+import { readTexts } from './prefetch';
 
 const SAMPLE_TITLE_COUNT = 3;
 /** Bounds the index's memory for the files that may exceed one import: a team's, or a local one. */
@@ -34,7 +35,7 @@ export interface OwnerSummary {
 export interface RecordIndex {
   recordCount: number;
   owners: Map<string, OwnerSummary>;
-  files: { file: ExportFile; records: { span: JsonSpan; ownerId: string }[] }[];
+  recordsByFile: Map<ExportFile, { span: JsonSpan; ownerId: string }[]>;
 }
 
 function addToSummary(summary: OwnerSummary, ownership: Ownership | undefined): void {
@@ -50,10 +51,10 @@ export async function indexRecords(
   files: ExportFile[],
   { hasImportLimit, getOwnership }: IndexOptions
 ): Promise<RecordIndex> {
-  const index: RecordIndex = { recordCount: 0, owners: new Map(), files: [] };
-  for (const file of files) {
+  const index: RecordIndex = { recordCount: 0, owners: new Map(), recordsByFile: new Map() };
+  for await (const { file, chunks } of readTexts(files)) {
     const records = [];
-    for await (const element of splitJson(file.readText())) {
+    for await (const element of splitJson(chunks)) {
       const ownership = getOwnership?.(element.parseOutline());
       const ownerId = ownership?.ownerId ?? NO_OWNER;
       const summary = index.owners.get(ownerId) ?? { recordCount: 0, newestRecords: [] };
@@ -63,7 +64,7 @@ export async function indexRecords(
       if (hasImportLimit) checkCount(Math.max(summary.recordCount, index.owners.size));
       checkCount(++index.recordCount, MAX_INDEXED_RECORDS);
     }
-    index.files.push({ file, records });
+    index.recordsByFile.set(file, records);
   }
   return index;
 }
@@ -73,10 +74,10 @@ export async function* readIndexedRecords(
   index: RecordIndex,
   ownerIds?: string[]
 ): AsyncGenerator<{ file: ExportFile; element: JsonElement }> {
-  for (const { file, records } of index.files) {
-    const spans = records
+  for await (const { file, chunks } of readTexts([...index.recordsByFile.keys()])) {
+    const spans = (index.recordsByFile.get(file) ?? [])
       .filter(({ ownerId }) => !ownerIds || ownerIds.includes(ownerId))
       .map(({ span }) => span);
-    for await (const element of readJsonSpans(file.readText(), spans)) yield { file, element };
+    for await (const element of readJsonSpans(chunks, spans)) yield { file, element };
   }
 }
