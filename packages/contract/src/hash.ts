@@ -1,9 +1,14 @@
 import type { ConversationInput } from './conversation';
 
+// Looked up once. In the loop, V8's lookup on strings of many representations would take most of
+// the time, and Hermes looks up globals slowly.
+const { charCodeAt } = String.prototype;
+const { imul } = Math;
+
 const hex = (word: number): string => (word >>> 0).toString(16).padStart(8, '0');
 
 function mix(state: number, unit: number, multiplier: number): number {
-  const product = Math.imul(state ^ unit, multiplier);
+  const product = imul(state ^ unit, multiplier);
   return product ^ (product >>> 15);
 }
 
@@ -15,13 +20,14 @@ export function hashTexts(texts: Iterable<string>): string {
   let high = 0x243f6a88;
   let low = 0x13198a2e;
   for (const text of texts) {
-    for (let at = 0; at < text.length; at += 2) {
-      // Past the end, charCodeAt gives NaN, which shifts to 0.
-      const pair = text.charCodeAt(at) | (text.charCodeAt(at + 1) << 16);
+    const { length } = text;
+    for (let index = 0; index < length; index += 2) {
+      const nextUnit = index + 1 < length ? charCodeAt.call(text, index + 1) : 0;
+      const pair = charCodeAt.call(text, index) | (nextUnit << 16);
       high = mix(high, pair, 0x9e3779b1);
       low = mix(low + high, pair, 0x85ebca6b);
     }
-    high = mix(high + low, ~text.length, 0x9e3779b1);
+    high = mix(high + low, ~length, 0x9e3779b1);
     low = mix(low, high, 0x85ebca6b);
   }
   return hex(high) + hex(low);
