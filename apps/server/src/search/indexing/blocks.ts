@@ -31,9 +31,8 @@ function partitionWords({ words, table }: Vocabulary): Block[] {
 
   const blocks: Block[] = [];
   shards.forEach((shardWords, shard) => {
-    for (const word of shardWords.sort(
-      (a, b) => a.sortKey - b.sortKey || table.compareWords(a.id, b.id)
-    )) {
+    shardWords.sort((a, b) => a.sortKey - b.sortKey || table.compareWords(a.id, b.id));
+    for (const word of shardWords) {
       const rowBytes = WORD_OVERHEAD_BYTES + table.getByteLength(word.id) + 2 * word.byteLength;
       const block = blocks.at(-1);
       if (block?.shard === shard && block.rowBytes + rowBytes <= TARGET_BLOCK_BYTES) {

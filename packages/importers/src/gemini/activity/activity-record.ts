@@ -33,12 +33,12 @@ export function copyString(text: string): string {
 
 /** The distinct chat ids that `text` links to. */
 export function extractChatIds(text: string): string[] {
-  const chatIds: string[] = [];
+  const chatIds = new Set<string>();
   // `matchAll` clones the pattern on every call, which is costly once per record.
   for (let match = CHAT_LINK.exec(text); match; match = CHAT_LINK.exec(text)) {
-    if (match[1] && match[1] !== chatIds[0]) chatIds.push(copyString(match[1]));
+    chatIds.add(match[1] ?? '');
   }
-  return chatIds.length > 1 ? [...new Set(chatIds)] : chatIds;
+  return [...chatIds].map(copyString);
 }
 
 /** Product names are translated, but keep this word. */
